@@ -1,0 +1,128 @@
+import { chunk, compact, uniqBy } from 'es-toolkit';
+import { AppError } from '@/lib/errors/AppError';
+import {
+  MAX_IMPORT_BYTES,
+  parseRecordsFile,
+  parseStoredRecord,
+  RECORDS_FILE_NAME,
+  serializeDataset,
+} from '@/lib/export/recordsFile';
+import { getCoordinates } from '@/lib/records/coordinates';
+import type { Dataset, SelectedFile } from '@/types/export.types';
+import type { MeasurementRecord } from '@/types/record.types';
+import { readRecordsFile } from './export/readRecordsFile';
+import type { JobOptions, JobRunner } from './jobRunner';
+import type { RecordService } from './record.service';
+import type { ShareService } from './share.service';
+import type { Database } from './storage/database';
+import type { Table } from './storage/table';
+
+/** Each batch updates the screens once. */
+const IMPORT_BATCH_SIZE = 250;
+
+export interface ImportPlan {
+  /** The entities whose id is not stored yet. */
+  additions: Dataset;
+  /** Records that are stored without the coordinates that the file has. */
+  coordinateSources: MeasurementRecord[];
+  skippedCount: number;
+}
+
+interface Dependencies {
+  database: Database;
+  records: RecordService;
+  sharing: ShareService;
+  jobs: JobRunner;
+}
+
+export function createBackupService({ database, records, sharing, jobs }: Dependencies) {
+  /** Shares one records.json with everything, hidden coordinates included. Unreadable records are counted. */
+  function shareBackup(options: JobOptions = {}): Promise<{ skippedCount: number }> {
+    return jobs.runJob(options, async (job) => {
+      const summaries = records.store.getState();
+      const dataset = {
+        targets: database.targets.store.getState(),
+        surveys: database.surveys.store.getState(),
+        records: compact(await job.mapItems('reading', summaries, ({ id }) => records.loadRecord(id))),
+      };
+
+      await sharing.shareExport(RECORDS_FILE_NAME, 'application/json', async (writeChunk) => {
+        let sizeBytes = 0;
+        for (const text of serializeDataset(dataset)) {
+          const bytes = new TextEncoder().encode(text);
+          sizeBytes += bytes.length;
+          if (sizeBytes > MAX_IMPORT_BYTES)
+            throw new AppError('backupTooLarge', `The backup exceeds ${MAX_IMPORT_BYTES} bytes`);
+          writeChunk(bytes);
+          await job.reportProgress({ stage: 'writing', doneCount: 0, totalCount: 0 });
+        }
+      });
+      return { skippedCount: summaries.length - dataset.records.length };
+    });
+  }
+
+  /** Validates the whole file and writes nothing. */
+  function planImport(file: SelectedFile, options: JobOptions = {}): Promise<ImportPlan> {
+    return jobs.runJob(options, async (job) => {
+      await job.reportProgress({ stage: 'reading', doneCount: 0, totalCount: 0 });
+      const content = parseRecordsFile(await readRecordsFile(file));
+      const fileRecords = await job.mapItems('reading', content.records, parseStoredRecord);
+
+      const additions = {
+        targets: filterNewRows(content.targets, database.targets),
+        surveys: filterNewRows(content.surveys, database.surveys),
+        records: filterNewRows(fileRecords, database.summaries),
+      };
+      const coordinateSources = fileRecords.filter(hasMissingCoordinates);
+      return {
+        additions,
+        coordinateSources,
+        skippedCount: countEntities(content) - countEntities(additions) - coordinateSources.length,
+      };
+    });
+  }
+
+  function hasMissingCoordinates(fileRecord: MeasurementRecord): boolean {
+    const summary = records.getSummary(fileRecord.id);
+    return summary !== undefined && getCoordinates(summary) === null && getCoordinates(fileRecord) !== null;
+  }
+
+  /** Targets are stored before the records that refer to them. An interrupted import can be repeated. */
+  function applyImport(
+    { additions, coordinateSources }: ImportPlan,
+    options: JobOptions = {},
+  ): Promise<void> {
+    return jobs.runJob(options, async (job) => {
+      database.targets.putRows(filterNewRows(additions.targets, database.targets));
+      database.surveys.putRows(filterNewRows(additions.surveys, database.surveys));
+      for (const [index, batch] of chunk(additions.records, IMPORT_BATCH_SIZE).entries()) {
+        await job.reportProgress({
+          stage: 'importing',
+          doneCount: index * IMPORT_BATCH_SIZE,
+          totalCount: additions.records.length,
+        });
+        records.addRecords(batch);
+      }
+      await job.mapItems('importing', coordinateSources, ({ id, lat, lon, accuracyM }) =>
+        records.updateRecords([id], { lat, lon, accuracyM }),
+      );
+    });
+  }
+
+  return { shareBackup, planImport, applyImport };
+}
+
+function filterNewRows<Row extends { id: string }>(
+  rows: readonly Row[],
+  table: Pick<Table<unknown>, 'hasStoredRow'>,
+): Row[] {
+  return uniqBy(rows, ({ id }) => id).filter(({ id }) => !table.hasStoredRow(id));
+}
+
+export function countEntities({
+  targets,
+  surveys,
+  records,
+}: Record<keyof Dataset, readonly unknown[]>): number {
+  return targets.length + surveys.length + records.length;
+}

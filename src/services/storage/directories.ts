@@ -1,0 +1,2 @@
+export const IMAGES_DIRECTORY = 'images';
+export const EXPORTS_DIRECTORY = 'exports';
