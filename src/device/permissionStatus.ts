@@ -1,0 +1,12 @@
+import { PermissionStatus as ExpoPermissionStatus, type PermissionResponse } from 'expo';
+import type { PermissionStatus } from '@/types/source.types';
+
+export function mapPermissionResponse({
+  granted,
+  status,
+  canAskAgain,
+}: PermissionResponse): PermissionStatus {
+  if (granted) return 'granted';
+  if (status === ExpoPermissionStatus.UNDETERMINED) return 'undetermined';
+  return canAskAgain ? 'denied' : 'blocked';
+}
