@@ -1,0 +1,48 @@
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+import { appendUnit } from '@/lib/format/text';
+import type { Tone } from '@/types/theme.types';
+import { Quantity } from './Quantity';
+import { Text } from './Text';
+import { useTextSpace } from './useTextSpace';
+
+interface Statistic {
+  label: string;
+  value: string;
+  unit?: string;
+  /** Colours the label, as a legend for a chart. */
+  tone?: Tone;
+}
+
+/** Equal columns, or two per line with a large system font. */
+export function StatisticRow({ statistics }: { statistics: Statistic[] }) {
+  const textSpace = useTextSpace();
+  const isWrapped = textSpace === 'minimal';
+  return (
+    <View className={clsx('flex-row', isWrapped && 'flex-wrap justify-center gap-y-3')}>
+      {statistics.map(({ label, value, unit, tone = 'muted' }, index) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label} ${appendUnit(value, unit)}`}
+          className={clsx(
+            'px-0.5',
+            isWrapped ? 'w-1/2' : 'flex-1',
+            !isWrapped && index > 0 && 'border-l border-border',
+          )}
+        >
+          <Quantity
+            value={value}
+            unit={unit}
+            variant={textSpace === 'regular' ? 'statistic' : 'value'}
+            className="text-center"
+          />
+          <Text variant="tag" tone={tone} className="text-center">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,77 @@
+import { clsx } from 'clsx';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useLocalizer } from '@/contexts/useLocalizer';
+import { createNumberInputSchema } from '@/lib/format/inputSchemas';
+import { appendUnit } from '@/lib/format/text';
+import type { NumberRange } from '@/types/common.types';
+import { Row, type RowProps } from '../Row';
+import { Text } from '../Text';
+import { Input, InputError } from './Input';
+
+interface NumberRowProps extends Pick<RowProps, 'title' | 'icon'> {
+  value: number;
+  range: NumberRange;
+  unit: string;
+  /** The width of the input at the default font size. */
+  inputWidth?: number;
+  onChange: (value: number) => void;
+}
+
+/** Valid text applies as it is typed. Invalid text shows the range and restores the value from before the edit. */
+export function NumberRow({ title, icon, value, range, unit, inputWidth = 52, onChange }: NumberRowProps) {
+  const localizer = useLocalizer();
+  const { t, formatPlainNumber } = localizer;
+  const { fontScale } = useWindowDimensions();
+  const [edit, setEdit] = useState<{ text: string; initialValue: number; errorMessage?: string } | null>(
+    null,
+  );
+
+  function handleChangeText(text: string) {
+    const initialValue = edit?.initialValue ?? value;
+    const result = createNumberInputSchema({ range, unit }, localizer).safeParse(text);
+    setEdit({ text, initialValue, errorMessage: result.error?.issues[0]?.message });
+    onChange(result.data ?? initialValue);
+  }
+
+  function handleBlur() {
+    if (!edit?.errorMessage) setEdit(null);
+  }
+
+  return (
+    <View className={clsx(edit?.errorMessage && 'pb-3')}>
+      <Row
+        title={title}
+        icon={icon}
+        subtitle={t('common.input.rangeHint', {
+          min: formatPlainNumber(range.min),
+          max: appendUnit(formatPlainNumber(range.max), unit),
+        })}
+        value={
+          <View
+            className={clsx(
+              '-my-1 flex-row items-center rounded-2xl border bg-raised pr-3',
+              edit?.errorMessage ? 'border-very-poor' : 'border-raised',
+            )}
+          >
+            <Input
+              aria-label={title}
+              value={edit?.text ?? formatPlainNumber(value)}
+              onChangeText={handleChangeText}
+              onBlur={handleBlur}
+              inputMode="decimal"
+              enterKeyHint="done"
+              selectTextOnFocus
+              className="min-h-12 rounded-2xl px-1 text-right font-bold"
+              style={{ width: inputWidth * fontScale }}
+            />
+            <Text variant="caption" tone="muted">
+              {unit}
+            </Text>
+          </View>
+        }
+      />
+      <InputError message={edit?.errorMessage} />
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+import { useLocalizer } from '@/contexts/useLocalizer';
+import { IconButton } from '../Button';
+import { Icon } from '../Icon';
+import { Input } from './Input';
+
+interface SearchFieldProps {
+  label: string;
+  query: string;
+  onChange: (query: string) => void;
+}
+
+export function SearchField({ label, query, onChange }: SearchFieldProps) {
+  const { t } = useLocalizer();
+  return (
+    <View className="flex-row items-center gap-1 rounded-2xl bg-raised pl-3.5">
+      <Icon icon={Search} tone="muted" />
+      <Input
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        value={query}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        className="min-h-12 min-w-0 flex-1 rounded-2xl px-1.5"
+      />
+      {query !== '' && <IconButton icon={X} label={t('common.clearSearch')} onPress={() => onChange('')} />}
+    </View>
+  );
+}

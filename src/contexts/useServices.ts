@@ -1,0 +1,11 @@
+import { invariant } from 'es-toolkit';
+import { createContext, use } from 'react';
+import type { Services } from '@/services/createServices';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  invariant(services, 'useServices requires a ServicesContext provider');
+  return services;
+}
