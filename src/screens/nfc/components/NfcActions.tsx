@@ -1,0 +1,24 @@
+import Check from 'lucide-react-native/icons/check';
+import Play from 'lucide-react-native/icons/play';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import X from 'lucide-react-native/icons/x';
+import { Button } from '@/components/ui/Button';
+import { useLocalizer } from '@/contexts/useLocalizer';
+import type { NfcTest } from '../hooks/useNfcTest';
+
+export function NfcActions({ test, onSave }: { test: NfcTest; onSave: () => void }) {
+  const { t } = useLocalizer();
+
+  if (test.isRunning)
+    return <Button label={t('common.cancel')} icon={X} variant="secondary" onPress={test.cancelRun} />;
+  if (test.phase !== 'finished')
+    return (
+      <Button label={t('nfc.start')} icon={Play} isDisabled={!test.sensor.value} onPress={test.startRun} />
+    );
+  return (
+    <>
+      <Button label={t('nfc.runAgain')} icon={RotateCcw} variant="secondary" onPress={test.startRun} />
+      <Button label={t('common.save')} icon={Check} onPress={onSave} />
+    </>
+  );
+}
