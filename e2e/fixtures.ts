@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { test as baseTest, expect, type Page } from '@playwright/test';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/lib/gestures/isDoubleTap';
 import type { ScenarioName } from '@dev/scenarios';
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -9,15 +10,20 @@ export type AppDriver = ReturnType<typeof createAppDriver>;
 /** Drives the app as a user does, and counts each tap. A field costs one tap to focus. */
 function createAppDriver(page: Page) {
   let tapCount = 0;
+  let previousTapMs = 0;
 
   /** A string matches the whole accessible name. Of several matches, the one in the topmost layer is last. */
   function findControl(name: string | RegExp, role: Role = 'button') {
     return page.getByRole(role, { name, exact: true }).last();
   }
 
+  /** Leaves enough time between two taps that the app does not take them for a double tap. */
   async function tapControl(name: string | RegExp, role?: Role) {
     tapCount++;
+    const elapsedMs = (await page.evaluate(() => Date.now())) - previousTapMs;
+    await page.waitForTimeout(Math.max(0, DOUBLE_TAP_INTERVAL_MS - elapsedMs));
     await findControl(name, role).click();
+    previousTapMs = await page.evaluate(() => Date.now());
   }
 
   return {

@@ -26,7 +26,7 @@ import { Tabs } from './Tabs';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootStack() {
-  // Only the tabs freeze behind another screen: a frozen tool would not run the effect that stops its sensor.
+  // Only the tabs may freeze while covered: a frozen tool would not run the effect that stops its sensor.
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="tabs" component={Tabs} options={{ freezeOnBlur: true }} />

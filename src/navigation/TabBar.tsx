@@ -3,9 +3,10 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useLocalizer } from '@/contexts/useLocalizer';
 
 const TABS = [
@@ -27,7 +28,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         const isSelected = state.routes[state.index]?.name === name;
         const tone = isSelected ? 'foreground' : 'muted';
         return (
-          <Pressable
+          <Touchable
             key={name}
             role="tab"
             aria-selected={isSelected}
@@ -35,15 +36,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             className="flex-1 items-center gap-1 py-3.5 active:opacity-70"
           >
             <Icon icon={icon} tone={tone} size={24} />
-            <Text
-              variant={isSelected ? 'tag' : 'axis'}
-              tone={tone}
-              maxFontSizeMultiplier={1.2}
-              className="text-center"
-            >
+            <Text variant="axis" tone={tone} className="text-center">
               {t(`common.tabs.${name}`)}
             </Text>
-          </Pressable>
+          </Touchable>
         );
       })}
     </View>

@@ -1,6 +1,7 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useTextSpace } from '@/components/ui/useTextSpace';
 import { useAppNavigation } from '@/contexts/useAppNavigation';
 import { useLocalizer } from '@/contexts/useLocalizer';
@@ -34,7 +35,7 @@ export function ToolGrid({ kinds, targetId, columnCount }: ToolGridProps) {
             className="p-1"
             style={{ width: `${99.99 / Math.min(columnCount, maxColumnCount)}%` }}
           >
-            <Pressable
+            <Touchable
               role="button"
               disabled={isUnavailable}
               onPress={() => navigation.navigate(kind, { targetId })}
@@ -55,7 +56,7 @@ export function ToolGrid({ kinds, targetId, columnCount }: ToolGridProps) {
                   </Text>
                 )}
               </View>
-            </Pressable>
+            </Touchable>
           </View>
         );
       })}

@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import { Pressable } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { useTextSpace } from './useTextSpace';
 
 const VARIANTS = {
@@ -35,7 +35,7 @@ export function Button({
   const textSpace = useTextSpace();
   const hasFixedShare = widthShare !== undefined && textSpace !== 'minimal';
   return (
-    <Pressable
+    <Touchable
       role="button"
       disabled={isDisabled}
       onPress={onPress}
@@ -50,7 +50,7 @@ export function Button({
       <Text variant="heading" tone={tone} className="shrink text-center">
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -65,7 +65,7 @@ export function IconButton({
 }: ButtonProps & { icon: LucideIcon; isLarge?: boolean }) {
   const { className, tone } = VARIANTS[isDisabled ? 'disabled' : variant];
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       disabled={isDisabled}
@@ -77,7 +77,7 @@ export function IconButton({
       )}
     >
       <Icon icon={icon} tone={tone} />
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -88,7 +88,7 @@ export function LinkButton({
   accessibleName,
 }: Pick<ButtonProps, 'label' | 'onPress'> & { accessibleName?: string }) {
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={accessibleName}
       onPress={onPress}
@@ -97,6 +97,6 @@ export function LinkButton({
       <Text variant="label" tone="accent">
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }

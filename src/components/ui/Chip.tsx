@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View, type PressableProps } from 'react-native';
+import { ScrollView, View, type PressableProps } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const VARIANTS = {
   plain: { className: 'border-border bg-surface', tone: 'foreground' },
@@ -21,7 +22,7 @@ interface ChipProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria
 export function Chip({ label, variant = 'plain', trailingIcon, ...pressableProps }: ChipProps) {
   const { className, tone } = VARIANTS[variant];
   return (
-    <Pressable
+    <Touchable
       role="button"
       className="min-h-12 max-w-64 min-w-12 justify-center py-1 active:opacity-70"
       {...pressableProps}
@@ -37,7 +38,7 @@ export function Chip({ label, variant = 'plain', trailingIcon, ...pressableProps
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} tone={tone} size={16} />}
       </View>
-    </Pressable>
+    </Touchable>
   );
 }
 

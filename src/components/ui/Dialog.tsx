@@ -24,6 +24,7 @@ export function Dialog({ title, message, actions, cancelLabel, onCancel }: Dialo
       onRequestClose={onCancel}
     >
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         className="bg-scrim"
         contentContainerClassName="grow items-center justify-center px-6 py-14"
       >

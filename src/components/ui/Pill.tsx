@@ -22,12 +22,7 @@ export function Pill({ label, tone = 'accent', icon, isSmall = false }: PillProp
       )}
     >
       {icon && <Icon icon={icon} tone={tone} size={isSmall ? 12 : 16} />}
-      <Text
-        variant={isSmall ? 'tag' : 'label'}
-        tone={tone}
-        maxFontSizeMultiplier={1.3}
-        className="shrink text-center"
-      >
+      <Text variant={isSmall ? 'tag' : 'pill'} tone={tone} className="shrink text-center">
         {label}
       </Text>
     </View>

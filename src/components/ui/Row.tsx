@@ -2,16 +2,14 @@ import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { View, type PressableProps } from 'react-native';
 import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { useTextSpace } from './useTextSpace';
 
-export interface RowProps extends Pick<
-  PressableProps,
-  'role' | 'aria-checked' | 'onPress' | 'onLongPress' | 'disabled'
-> {
+export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'onLongPress' | 'disabled'> {
   title: string;
   subtitle?: string;
   subtitleTone?: 'muted' | 'accent';
@@ -24,6 +22,7 @@ export interface RowProps extends Pick<
   value?: ReactNode;
   /** A switch, a selection mark or a button at the end of the row. */
   control?: ReactNode;
+  onPress?: () => void;
   hasChevron?: boolean;
   isDestructive?: boolean;
 }
@@ -74,8 +73,8 @@ export function Row({
 
   if (!pressableProps.onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;
   return (
-    <Pressable role="button" className={clsx(ROW_CLASS_NAME, 'active:opacity-60')} {...pressableProps}>
+    <Touchable role="button" className={clsx(ROW_CLASS_NAME, 'active:opacity-60')} {...pressableProps}>
       {content}
-    </Pressable>
+    </Touchable>
   );
 }

@@ -6,7 +6,7 @@ import { Text } from './Text';
 export function SectionHeader({ title, children }: { title: string; children?: ReactNode }) {
   return (
     <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-1">
-      <Text variant="heading" role="heading" className="max-w-full">
+      <Text variant="heading" role="heading" className="max-w-full py-2">
         {title}
       </Text>
       {children}

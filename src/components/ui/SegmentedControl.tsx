@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Option extends string> {
   label: string;
@@ -24,7 +25,7 @@ export function SegmentedControl<Option extends string>({
       {options.map((option) => {
         const isSelected = option === selectedOption;
         return (
-          <Pressable
+          <Touchable
             key={option}
             role="radio"
             aria-checked={isSelected}
@@ -39,7 +40,7 @@ export function SegmentedControl<Option extends string>({
                 {getOptionLabel(option)}
               </Text>
             </View>
-          </Pressable>
+          </Touchable>
         );
       })}
     </View>

@@ -25,7 +25,8 @@ export function StateMessage({ icon, tone, title, message, children }: StateMess
       <Text tone="muted" className="max-w-full text-center">
         {message}
       </Text>
-      <View className="mt-3 max-w-full min-w-56 gap-1">{children}</View>
+      {/* Without a definite width here, Yoga would let a Button grow to the height of the screen. */}
+      <View className="mt-3 w-full max-w-72 gap-1">{children}</View>
     </View>
   );
 }

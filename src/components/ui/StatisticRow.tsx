@@ -14,10 +14,12 @@ interface Statistic {
   tone?: Tone;
 }
 
-/** Equal columns, or two per line with a large system font. */
+/** One line of columns, or two per line with a large system font. */
 export function StatisticRow({ statistics }: { statistics: Statistic[] }) {
   const textSpace = useTextSpace();
   const isWrapped = textSpace === 'minimal';
+  // Four equal columns are too narrow for a value such as -140.0, so they share the space by content.
+  const columnClassName = statistics.length > 3 ? 'grow' : 'flex-1';
   return (
     <View className={clsx('flex-row', isWrapped && 'flex-wrap justify-center gap-y-3')}>
       {statistics.map(({ label, value, unit, tone = 'muted' }, index) => (
@@ -28,7 +30,7 @@ export function StatisticRow({ statistics }: { statistics: Statistic[] }) {
           aria-label={`${label} ${appendUnit(value, unit)}`}
           className={clsx(
             'px-0.5',
-            isWrapped ? 'w-1/2' : 'flex-1',
+            isWrapped ? 'w-1/2' : columnClassName,
             !isWrapped && index > 0 && 'border-l border-border',
           )}
         >

@@ -21,6 +21,8 @@ export const TEXT_VARIANTS = {
   body: { className: 'text-[15px] leading-[22px] font-normal', maxScale: 2 },
   caption: { className: 'text-[13px] leading-[18px] font-normal', maxScale: 2 },
   tag: { className: 'text-[12px] leading-[16px] font-semibold', maxScale: 2 },
+  pill: { className: 'text-[14px] leading-[20px] font-semibold', maxScale: 1.2 },
+  dialCaption: { className: 'text-[14px] leading-[20px] font-normal', maxScale: 1.2 },
   axis: { className: 'text-[12px] leading-[16px] font-medium', maxScale: 1.2 },
 };
 

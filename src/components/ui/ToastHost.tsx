@@ -24,6 +24,8 @@ export function ToastHost() {
       duration={2000}
       animation={TOAST_ANIMATION}
       visibleToasts={1}
+      // On iOS the overlay window would keep VoiceOver out of the app while a toast is shown.
+      fullWindowOverlay={false}
       toastOptions={{
         style: { backgroundColor, borderColor, borderWidth: 1, borderRadius: 20 },
         titleStyle: { color: textColor, fontFamily: 'Inter', fontSize: 15 },

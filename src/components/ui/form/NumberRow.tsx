@@ -18,20 +18,28 @@ interface NumberRowProps extends Pick<RowProps, 'title' | 'icon'> {
   onChange: (value: number) => void;
 }
 
+interface Edit {
+  text: string;
+  initialValue: number;
+  appliedValue: number;
+  errorMessage?: string;
+}
+
 /** Valid text applies as it is typed. Invalid text shows the range and restores the value from before the edit. */
 export function NumberRow({ title, icon, value, range, unit, inputWidth = 52, onChange }: NumberRowProps) {
   const localizer = useLocalizer();
   const { t, formatPlainNumber } = localizer;
   const { fontScale } = useWindowDimensions();
-  const [edit, setEdit] = useState<{ text: string; initialValue: number; errorMessage?: string } | null>(
-    null,
-  );
+  const [lastEdit, setEdit] = useState<Edit | null>(null);
+  // A change of value from elsewhere ends the edit.
+  const edit = lastEdit?.appliedValue === value ? lastEdit : null;
 
   function handleChangeText(text: string) {
     const initialValue = edit?.initialValue ?? value;
     const result = createNumberInputSchema({ range, unit }, localizer).safeParse(text);
-    setEdit({ text, initialValue, errorMessage: result.error?.issues[0]?.message });
-    onChange(result.data ?? initialValue);
+    const appliedValue = result.data ?? initialValue;
+    setEdit({ text, initialValue, appliedValue, errorMessage: result.error?.issues[0]?.message });
+    onChange(appliedValue);
   }
 
   function handleBlur() {

@@ -1,6 +1,7 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ButtonRow } from '../ButtonRow';
 import { Notice } from '../Notice';
@@ -17,13 +18,15 @@ interface SheetProps extends SheetBaseProps {
 export function Sheet({ children, actions, errorMessage, ...frameProps }: SheetProps) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  // While typing, the viewport ends above the footer, so that the platform scrolls the focused field clear of it.
+  const viewportMargin = useKeyboardState((keyboard) => keyboard.isVisible) ? footerHeight : 0;
 
   return (
     <SheetFrame
       {...frameProps}
       renderContent={(header) => (
         <>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={{ marginBottom: viewportMargin }}>
             <View className="gap-3 px-4" style={{ paddingBottom: footerHeight }}>
               {header}
               {children}

@@ -1,4 +1,4 @@
-import { BottomSheetBackdrop, BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
@@ -8,7 +8,7 @@ import { useLocalizer } from '@/contexts/useLocalizer';
 import { IconButton } from '../Button';
 import { DiscardDialog } from '../Dialog';
 import { Text } from '../Text';
-import { useSurfaceColor } from '../theme';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 import { SheetContext } from './SheetContext';
 import { useIsTopSheet } from './sheetStack';
 
@@ -39,25 +39,31 @@ export function SheetFrame({
 }: SheetFrameProps) {
   const { t } = useLocalizer();
   const insets = useSafeAreaInsets();
-  const surfaceColor = useSurfaceColor('surface');
   const isTopSheet = useIsTopSheet();
   const modalRef = useRef<BottomSheetModal>(null);
-  const [discardStep, setDiscardStep] = useState<'none' | 'asking' | 'confirmed'>('none');
-
-  // An unmounted sheet keeps its last content while it slides out, so the dialog closes one render earlier.
-  useEffect(() => {
-    if (discardStep === 'confirmed') onClose();
-  }, [discardStep, onClose]);
+  const [hasAppeared, setHasAppeared] = useState(false);
+  const [closeStep, setCloseStep] = useState<'none' | 'asking' | 'confirmed'>('none');
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
-    return () => Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      // Unlike the library's own exit on unmount, dismiss() cannot be interrupted by the closing keyboard.
+      modal?.dismiss();
+      Keyboard.dismiss();
+    };
   }, []);
 
+  // Closing waits for the entrance to start, because the library never removes a sheet that unmounts earlier. It
+  // also waits one render, so that the content that slides out no longer has the discard dialog.
+  useEffect(() => {
+    if (closeStep === 'confirmed' && hasAppeared) onClose();
+  }, [closeStep, hasAppeared, onClose]);
+
   function requestClose() {
-    if (hasUnsavedText) setDiscardStep('asking');
-    else onClose();
+    Keyboard.dismiss();
+    setCloseStep(hasUnsavedText ? 'asking' : 'confirmed');
   }
   useBackButton(true, requestClose);
 
@@ -68,24 +74,10 @@ export function SheetFrame({
   });
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...props}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={0.6}
-        pressBehavior={0}
-        onPress={() => requestCloseRef.current()}
-        accessibilityLabel={t('common.dismissSheet')}
-        accessibilityHint=""
-      />
+      <SheetBackdrop {...props} onPress={() => requestCloseRef.current()} />
     ),
-    [t],
+    [],
   );
-
-  /** The library also calls this when the exit animation of an unmounted sheet ends; modalRef is null by then. */
-  function handleDismiss() {
-    if (modalRef.current) onClose();
-  }
 
   const header = (
     <View className="flex-row items-center gap-3">
@@ -113,31 +105,22 @@ export function SheetFrame({
       keyboardBlurBehavior="restore"
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
-      backgroundStyle={{ backgroundColor: surfaceColor }}
       handleComponent={SheetHandle}
-      onDismiss={handleDismiss}
+      onAnimate={() => setHasAppeared(true)}
+      onChange={() => setHasAppeared(true)}
+      onDismiss={() => setCloseStep('confirmed')}
     >
       <SheetContext value={true}>
         <View role="dialog" aria-modal aria-hidden={!isTopSheet} aria-label={title} className="flex-1">
           {renderContent(header)}
-          {discardStep === 'asking' && (
+          {closeStep === 'asking' && (
             <DiscardDialog
-              onDiscard={() => setDiscardStep('confirmed')}
-              onCancel={() => setDiscardStep('none')}
+              onDiscard={() => setCloseStep('confirmed')}
+              onCancel={() => setCloseStep('none')}
             />
           )}
         </View>
       </SheetContext>
     </BottomSheetModal>
   );
-}
-
-// The library's own handle and background announce untranslated labels.
-
-function SheetHandle() {
-  return <View className="my-2.5 h-1 w-10 self-center rounded-full bg-track" />;
-}
-
-function SheetBackground({ style }: Pick<BottomSheetBackdropProps, 'style'>) {
-  return <View style={style} className="rounded-t-[28px]" />;
 }

@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { RecordRow } from '@/components/records/RecordRow';
 import { ListCardSegment } from '@/components/ui/Card';
 import { SelectionMark } from '@/components/ui/OptionRow';
 import type { RowProps } from '@/components/ui/Row';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useLocalizer } from '@/contexts/useLocalizer';
 import { useTarget } from '@/contexts/useStoredData';
 import { ListBody } from '@/layouts/ListBody';
@@ -69,7 +70,7 @@ function DayHeader({
 
   const isSelected = selection.areAllSelected(recordIds);
   return (
-    <Pressable
+    <Touchable
       role="checkbox"
       aria-checked={isSelected}
       onPress={() => selection.toggleRecords(recordIds)}
@@ -77,7 +78,7 @@ function DayHeader({
     >
       <SelectionMark isSelected={isSelected} />
       <View className="flex-1">{header}</View>
-    </Pressable>
+    </Touchable>
   );
 }
 
