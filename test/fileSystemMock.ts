@@ -23,6 +23,10 @@ class FileSystemEntry {
 }
 
 class File extends FileSystemEntry {
+  static pickFileAsync() {
+    return Promise.resolve({ result: new File('file:///picked.json') });
+  }
+
   create() {
     mockFiles.set(this.uri, []);
   }

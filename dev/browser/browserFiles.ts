@@ -1,6 +1,7 @@
 import type { ShareSheet } from '@/types/device.types';
 import type { FilePicker } from '@/types/export.types';
 import type { FileStore } from '@/types/storage.types';
+import { noop } from 'es-toolkit';
 
 /** Sharing downloads the file. */
 export function createBrowserShareSheet(fileStore: FileStore): ShareSheet {
@@ -24,7 +25,11 @@ export function createBrowserFilePicker(): FilePicker {
         input.addEventListener('change', () => {
           const file = input.files?.item(0) ?? null;
           resolve(
-            file && { sizeBytes: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) },
+            file && {
+              sizeBytes: file.size,
+              releaseFile: noop,
+              readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+            },
           );
         });
         input.click();

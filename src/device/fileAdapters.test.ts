@@ -4,6 +4,7 @@ import { PixelRatio, Platform } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
 import { fileSystemMock, mockFiles } from '@test/fileSystemMock';
 import { createDisk } from './disk';
+import { createFilePicker } from './filePicker';
 import { createFileStore } from './fileStore';
 import { createPdfPrinter } from './pdfPrinter';
 import { createShareSheet } from './shareSheet';
@@ -51,6 +52,16 @@ test.each([
   expect(createDisk().isFull()).toBe(expectedIsFull);
 });
 
+test.each([
+  ['ios', 0],
+  ['android', 1],
+] as const)('on %s, releasing a picked file leaves %i files', async (platform, expectedFileCount) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  mockFiles.set('file:///picked.json', [1]);
+  (await createFilePicker().selectFile())?.releaseFile();
+  expect(mockFiles.size).toBe(expectedFileCount);
+});
+
 test('the share sheet gets a file URI and the MIME type', async () => {
   await createShareSheet().shareFile('exports/a.csv', 'text/csv');
   expect(shareAsync).toHaveBeenCalledWith('file:///documents/exports/a.csv', { mimeType: 'text/csv' });
@@ -70,6 +81,7 @@ describe('the printer', () => {
       html: '<p>',
       width: 595,
       height: 842,
+      textZoom: 100,
       margins: { top: 40, right: 40, bottom: 40, left: 40 },
     });
   });

@@ -41,6 +41,25 @@ test('watches with high accuracy and without the settings dialog', () => {
   });
 });
 
+test.each([
+  [1000, 1],
+  [600_000, 0],
+])('a position that is %i ms old gives %i fixes', (ageMs, expectedFixCount) => {
+  const onFix = jest.fn();
+  const coords = {
+    latitude: 1,
+    longitude: 2,
+    accuracy: 3,
+    altitude: null,
+    altitudeAccuracy: null,
+    heading: null,
+    speed: null,
+  };
+  createLocationProvider().watchPosition(onFix, jest.fn());
+  jest.mocked(watchPositionAsync).mock.lastCall?.[1]({ coords, timestamp: Date.now() - ageMs });
+  expect(onFix).toHaveBeenCalledTimes(expectedFixCount);
+});
+
 test('removes a watch that is cancelled before it has started', async () => {
   createLocationProvider().watchPosition(jest.fn(), jest.fn())();
   await delay(0);

@@ -6,6 +6,9 @@ import { mapPermissionResponse } from './permissionStatus';
 /** High accuracy uses GNSS, which needs no network. Declining the settings dialog would reject the watch. */
 const WATCH_OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
 
+/** A watch can begin with the cached position of an earlier site. */
+const MAX_FIX_AGE_MS = 15_000;
+
 export function createLocationProvider(): LocationProvider {
   return {
     permission: {
@@ -16,10 +19,12 @@ export function createLocationProvider(): LocationProvider {
 
     // getCurrentPositionAsync cannot be cancelled, so a single fix is also taken from a watch.
     watchPosition(onFix, onError) {
+      const startMs = Date.now();
       let isWatching = true;
 
-      function handleLocation({ coords }: Location.LocationObject) {
-        if (isWatching) onFix({ lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy });
+      function handleLocation({ coords, timestamp }: Location.LocationObject) {
+        if (!isWatching || timestamp < startMs - MAX_FIX_AGE_MS) return;
+        onFix({ lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy });
       }
 
       function handleError(error: unknown) {

@@ -21,21 +21,23 @@ export function createViewCapturer(): ViewCapturer {
       // iOS takes the size in points and returns a bare path; Android takes pixels and returns a URI.
       const isIos = Platform.OS === 'ios';
       const pixelsPerUnit = isIos ? PixelRatio.get() : 1;
-      const location = await captureRef(viewRef, {
+      const sizeOptions =
+        isIos && heightPx > MAX_HIERARCHY_DRAW_HEIGHT_PX
+          ? { useRenderInContext: true }
+          : { width: widthPx / pixelsPerUnit, height: heightPx / pixelsPerUnit };
+      const capturePath = await captureRef(viewRef, {
+        ...sizeOptions,
         format,
         quality: JPEG_QUALITY,
-        width: widthPx / pixelsPerUnit,
-        height: heightPx / pixelsPerUnit,
         result: 'tmpfile',
-        useRenderInContext: heightPx > MAX_HIERARCHY_DRAW_HEIGHT_PX,
       });
 
       try {
-        const bytes = await new File(isIos ? `file://${location}` : location).bytes();
+        const bytes = await new File(isIos ? `file://${capturePath}` : capturePath).bytes();
         assertCompleteImage(bytes, format);
         return bytes;
       } finally {
-        releaseCapture(location);
+        releaseCapture(capturePath);
       }
     },
   };

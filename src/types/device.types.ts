@@ -39,6 +39,9 @@ export interface PhoneInfo {
 
 export interface DatePickerProps {
   initialDate: Date;
+  language: string;
+  confirmLabel: string;
+  cancelLabel: string;
   onSelect: (date: Date) => void;
   onCancel: () => void;
 }

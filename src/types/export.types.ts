@@ -37,6 +37,8 @@ export interface PdfPrinter {
 export interface SelectedFile {
   sizeBytes: number;
   readBytes: () => Promise<Uint8Array>;
+  /** Deletes any copy that the picker made. */
+  releaseFile: () => void;
 }
 
 export interface FilePicker {

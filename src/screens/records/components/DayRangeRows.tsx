@@ -38,6 +38,9 @@ export function DayRangeRows({ range, today, onChange }: DayRangeRowsProps) {
         <DatePicker
           key={editedEnd}
           initialDate={parseISO(currentRange[editedEnd])}
+          language={localizer.language}
+          confirmLabel={t('common.done')}
+          cancelLabel={t('common.cancel')}
           onCancel={() => setEditedEnd(null)}
           onSelect={(date) => {
             setEditedEnd(null);

@@ -24,7 +24,7 @@ export function ImportCard() {
   function selectFile() {
     job.startJob(async (options) => {
       const file = await filePicker.selectFile();
-      if (file) setPlan(await backup.planImport(file, options));
+      if (file) setPlan(await backup.planImport(file, options).finally(file.releaseFile));
     });
   }
 
