@@ -10,8 +10,9 @@ import { createScenarioDevice, SCENARIOS, type Scenario, type ScenarioName } fro
 /** Local noon on the day of the default record from buildRecord. */
 const TEST_START_TIME = new Date(2027, 0, 8, 12);
 
-/** Long enough for each fake sensor to give its first value. */
+/** Long enough for a tool to show its first value. Vibration first fills its one-second window. */
 const FIRST_VALUE_DELAY_MS = 900;
+const FIRST_VIBRATION_VALUE_DELAY_MS = 2000;
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 let commitCount = 0;
@@ -43,7 +44,7 @@ export async function renderTool(toolName: string, scenario?: ScenarioName | Sce
 
 export async function openTool(toolName: string) {
   await pressControl(toolName);
-  await advanceTime(FIRST_VALUE_DELAY_MS);
+  await advanceTime(toolName === 'Vibration' ? FIRST_VIBRATION_VALUE_DELAY_MS : FIRST_VALUE_DELAY_MS);
 }
 
 /** Starts the app again with only what device has stored. */

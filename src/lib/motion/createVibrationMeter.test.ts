@@ -38,7 +38,7 @@ describe.each([
       sampleRateHz,
       jitter,
     });
-    const errors = payloads.slice(sampleRateHz).map(({ rms }) => Math.abs(rms - 1));
+    const errors = payloads.map(({ rms }) => Math.abs(rms - 1));
     expect(Math.max(...errors)).toBeLessThan(0.03);
   });
 });

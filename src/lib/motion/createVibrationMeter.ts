@@ -2,8 +2,8 @@ import { sumBy } from 'es-toolkit';
 import { roundToDigits } from '@/lib/math/roundToDigits';
 import type { AccelerationSample, Vector, VibrationPayload } from '@/types/motion.types';
 import type { Meter } from '@/types/source.types';
-import { computeMeanSquare } from './computeMeanSquare';
 import { createGravityFilter } from './createGravityFilter';
+import { estimateMeanSquare } from './estimateMeanSquare';
 
 export const RMS_WINDOW_SEC = 1;
 
@@ -14,12 +14,7 @@ const GRAVITY_TIME_CONSTANT_SEC = 0.32;
 const TAP_LEAD_SEC = 0.35;
 const TAP_DECAY_SEC = 0.6;
 
-interface LinearSample extends Vector {
-  timestampSec: number;
-  intervalSec: number;
-}
-
-/** timeSec is on a clock that stops while samples are discarded. */
+/** Linear acceleration in m/s². timeSec is on the sensor's clock. */
 export type TraceSample = Vector & { timeSec: number };
 
 interface VibrationMeter extends Meter<
@@ -35,7 +30,10 @@ interface VibrationMeter extends Meter<
 
 export function createVibrationMeter(): VibrationMeter {
   const estimateGravity = createGravityFilter(GRAVITY_TIME_CONSTANT_SEC);
-  let delayedSamples: LinearSample[] = [];
+  let delayedSamples: TraceSample[] = [];
+  /** Consecutive samples of at most one window. */
+  let pendingWindow: TraceSample[] = [];
+  /** The latest whole window. After discarded samples it stays on screen until the next one is whole. */
   let trace: TraceSample[] = [];
   let latestTimestampSec = -Infinity;
   let discardUntilSec = -Infinity;
@@ -58,25 +56,23 @@ export function createVibrationMeter(): VibrationMeter {
       x: sample.x - gravity.x,
       y: sample.y - gravity.y,
       z: sample.z - gravity.z,
-      timestampSec,
-      intervalSec,
+      timeSec: timestampSec,
     });
-    const dueCount = delayedSamples.findIndex(
-      (delayed) => timestampSec - delayed.timestampSec < TAP_LEAD_SEC,
-    );
+    const dueCount = delayedSamples.findIndex(({ timeSec }) => timestampSec - timeSec < TAP_LEAD_SEC);
     for (const dueSample of delayedSamples.splice(0, dueCount)) acceptSample(dueSample);
   }
 
-  function acceptSample({ x, y, z, intervalSec }: LinearSample) {
-    const timeSec = (trace.at(-1)?.timeSec ?? 0) + intervalSec;
-    trace.push({ x, y, z, timeSec });
-    const expiredCount = trace.findIndex((entry) => timeSec - entry.timeSec < RMS_WINDOW_SEC);
-    trace.splice(0, expiredCount);
-    peak = Math.max(peak, Math.hypot(x, y, z));
+  function acceptSample(sample: TraceSample) {
+    peak = Math.max(peak, getMagnitude(sample));
+    pendingWindow.push(sample);
+    const expiredCount = pendingWindow.findIndex(({ timeSec }) => sample.timeSec - timeSec < RMS_WINDOW_SEC);
+    pendingWindow.splice(0, expiredCount);
+    if (expiredCount > 0) trace = [...pendingWindow];
   }
 
   function discardSamples(durationSec: number) {
     delayedSamples = [];
+    pendingWindow = [];
     discardUntilSec = latestTimestampSec + durationSec;
   }
 
@@ -89,16 +85,16 @@ export function createVibrationMeter(): VibrationMeter {
     const axisSamples = (['x', 'y', 'z'] as const).map((axis) =>
       trace.map((sample) => ({ timeSec: sample.timeSec, value: sample[axis] })),
     );
-    const rms = Math.sqrt(sumBy(axisSamples, (samples) => computeMeanSquare(samples, sampleRateHz)));
+    const rms = Math.sqrt(sumBy(axisSamples, (samples) => estimateMeanSquare(samples, sampleRateHz)));
     const payload = {
       x: roundToDigits(last.x, 3),
       y: roundToDigits(last.y, 3),
       z: roundToDigits(last.z, 3),
       rms: roundToDigits(rms, 3),
-      peak: roundToDigits(peak, 3),
+      peak: roundToDigits(Math.max(peak, ...trace.map(getMagnitude)), 3),
       sampleRateHz: Math.round(sampleRateHz),
     };
-    return { payload, trace: [...trace] };
+    return { payload, trace };
   }
 
   return {
@@ -110,9 +106,12 @@ export function createVibrationMeter(): VibrationMeter {
       discardSamples(TAP_DECAY_SEC);
     },
     resetPeak() {
-      trace = [];
       peak = 0;
       discardSamples(TAP_DECAY_SEC);
     },
   };
+}
+
+function getMagnitude({ x, y, z }: Vector): number {
+  return Math.hypot(x, y, z);
 }

@@ -4,8 +4,8 @@ import { advanceTime, pressControl, renderTool } from '@test/renderApp';
 
 const AT_REST = { x: 0, y: 0, z: 9.81 };
 
-/** The finger jolts the phone 100 ms before the press is reported. */
-async function pressWithJolt(buttonName: string) {
+/** The finger applies an impulse 100 ms before the press is reported. */
+async function pressWithImpulse(buttonName: string) {
   const device = await renderTool('Vibration', { getAcceleration: () => AT_REST });
   device.simulation.getAcceleration = (timeSec) => ({
     ...AT_REST,
@@ -20,19 +20,19 @@ async function pressWithJolt(buttonName: string) {
 }
 
 test('the tap on Reset does not become the peak', async () => {
-  await pressWithJolt('Reset');
+  await pressWithImpulse('Reset');
   expect(screen.getByLabelText('Peak 0.00 m/s²')).toBeVisible();
 });
 
 test('the tap on Hold does not become the peak', async () => {
-  await pressWithJolt('Hold');
+  await pressWithImpulse('Hold');
   await pressControl('Resume');
   await advanceTime(2000);
   expect(screen.getByLabelText('Peak 0.00 m/s²')).toBeVisible();
 });
 
 test('the tap on Save is in neither the saved peak nor the saved RMS', async () => {
-  const device = await pressWithJolt('Save');
+  const device = await pressWithImpulse('Save');
   await pressControl('Save');
   expect(readStoredRecords(device)).toMatchObject([{ payload: { peak: 0, rms: 0 } }]);
 });

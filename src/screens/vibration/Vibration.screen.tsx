@@ -17,9 +17,10 @@ export function VibrationScreen() {
   const sensor = useSensor(useDevice().accelerometerSource, meter);
   const tool = useTool(sensor.value, ({ payload }) => ({ kind: 'vibration', payload }));
 
-  // During Hold and in a sheet the phone is handled, which is not vibration of the equipment.
-  const isPaused = tool.isHeld || tool.openSheet !== null;
-  useEffect(() => meter.setPaused(isPaused), [meter, isPaused]);
+  // While a sheet is open the phone is handled, which is not vibration of the equipment.
+  const isSheetOpen = tool.openSheet !== null;
+  useEffect(() => meter.setPaused(isSheetOpen), [meter, isSheetOpen]);
+  useEffect(() => meter.discardTap(), [meter, tool.isHeld]);
 
   return (
     <View className="flex-1" onTouchStart={meter.discardTap}>

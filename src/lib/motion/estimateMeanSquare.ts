@@ -19,7 +19,7 @@ const MIN_FITTED_SAMPLE_COUNT = 50;
  * With few samples per period, unevenly spaced samples favour some phases of a tone, which biases the mean of
  * their squares by up to 10%. The dominant tone is therefore fitted and counted with its true power.
  */
-export function computeMeanSquare(samples: TimedValue[], sampleRateHz: number): number {
+export function estimateMeanSquare(samples: TimedValue[], sampleRateHz: number): number {
   const sampledPower = meanBy(samples, ({ value }) => value * value);
   const periodsPerSample = countZeroCrossings(samples) / 2 / (samples.length - 1);
   if (samples.length < MIN_FITTED_SAMPLE_COUNT || !isInRange(periodsPerSample, FITTED_FREQUENCY_RANGE))
