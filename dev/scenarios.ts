@@ -74,6 +74,7 @@ export const SCENARIOS = {
       readIndex % 5 < 4 ? { delayMs: 100 + 20 * (readIndex % 5), result: ACCESS_CARD } : null,
   },
   'nfc-no-card': { getNfcRead: () => null },
+  'nfc-unreadable-card': { getNfcRead: () => ({ delayMs: 600, result: 'unreadable' }) },
   'nfc-off': { isNfcEnabled: false },
   'nfc-reader-fails': {
     getNfcRead: () => {

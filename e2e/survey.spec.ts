@@ -10,6 +10,7 @@ async function walkSurvey(page: Page, app: AppDriver) {
     await page.clock.fastForward(3000);
   }
   await app.tapControl('Finish survey');
+  await app.tapControl('Finish');
 }
 
 test('two surveys of 60 points and their comparison PDF take at most 160 taps', async ({ page, app }) => {
@@ -32,4 +33,13 @@ test('two surveys of 60 points and their comparison PDF take at most 160 taps', 
 
   expect(report.bytes.subarray(0, 4).toString()).toBe('%PDF');
   expect(app.getTapCount()).toBeLessThanOrEqual(160);
+});
+
+test('a double tap on "Start survey" does not save the first point', async ({ page, app }) => {
+  await app.openScenario('demo');
+  await app.tapControl(/^Coverage survey/);
+  await app.tapControl('New survey');
+  await app.tapControl('Harbour Tower');
+  await app.findControl('Start survey').dblclick({ delay: 30 });
+  await expect(page.getByText('Point 1 of 20')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { cp, readFile } from 'node:fs/promises';
 import { chromium } from '@playwright/test';
 import { CHROMIUM_LAUNCH_OPTIONS } from './chromium';
 
@@ -23,6 +23,7 @@ async function renderIcons() {
     await page.screenshot({ path: `${ASSETS_DIRECTORY}/${name}.png`, omitBackground: true });
   }
   await browser.close();
+  await cp(`${ASSETS_DIRECTORY}/icon.png`, 'dev/public/favicon.ico');
 }
 
 void renderIcons();

@@ -16,7 +16,7 @@ const savedRecords = [...roofRecords, buildRecord({ targetId: lobby.id }, SAMPLE
 const roofRecordIds = roofRecords.map(({ id }) => id);
 const allRecordIds = savedRecords.map(({ id }) => id);
 
-const newReading = freezeReading(SAMPLE_READINGS.level);
+const newReading = freezeReading(SAMPLE_READINGS.signal);
 const importedTarget = buildTarget({ building: 'East Depot' });
 const importedRecords = range(2).map(() => buildRecord({ targetId: importedTarget.id }));
 const importText = [
@@ -67,6 +67,12 @@ const OPERATIONS: Operation[] = [
     runOperation: ({ surveys }) => surveys.undoSave(survey.id, roofRecord),
     deletedRecordIds: [roofRecord.id],
   },
+  {
+    name: 'save a survey point',
+    runOperation: ({ surveys }) => surveys.savePoint(survey.id, roof.id, newReading),
+  },
+  { name: 'delete survey', runOperation: ({ surveys }) => surveys.deleteSurvey(survey.id) },
+  { name: 'change language', runOperation: ({ settings }) => settings.updateSetting('language', 'ja') },
   { name: 'finish survey', runOperation: ({ surveys }) => surveys.finishSurvey(survey.id) },
   { name: 'import', runOperation: (services) => importContent(services, importText) },
   {
@@ -97,8 +103,9 @@ async function* runWithEachFault(operation: Operation) {
 }
 
 /** What a user would see, without the ids, times and image paths that differ between runs. */
-function describeState({ targets, surveys, records }: Services) {
+function describeState({ targets, surveys, records, settings }: Services) {
   return {
+    settings: settings.store.getState(),
     targets: targets.store
       .getState()
       .map(({ building, floor, location }) => `${building}/${floor}/${location}`)

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { createServices, type Services } from '@/services/createServices';
 import type { Dataset, SelectedFile } from '@/types/export.types';
 import type { RecordImageRenderer } from '@/types/image.types';
@@ -7,8 +8,8 @@ import { createScenarioDevice } from '@dev/scenarios';
 
 /** The "image" is the JSON of what it would show. */
 export const JSON_IMAGE_RENDERER: RecordImageRenderer = {
-  renderImage: (request) =>
-    Promise.resolve(encodeText(JSON.stringify({ note: request.record.note, target: request.target }))),
+  renderImage: ({ record: { note, lat, lon }, target }) =>
+    Promise.resolve(encodeText(JSON.stringify({ note, lat, lon, target }))),
 };
 
 /** Opens the device's stores as the app does at start-up. */
@@ -39,7 +40,7 @@ export function getLastSharedFile({ log }: FakeDevice) {
 
 export function buildSelectedFile(content: Uint8Array | string): SelectedFile {
   const bytes = typeof content === 'string' ? encodeText(content) : content;
-  return { sizeBytes: bytes.length, readBytes: () => Promise.resolve(bytes) };
+  return { sizeBytes: bytes.length, readBytes: () => Promise.resolve(bytes), releaseFile: noop };
 }
 
 export async function importContent({ backup }: Services, content: Uint8Array | string) {

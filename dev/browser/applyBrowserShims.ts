@@ -1,5 +1,3 @@
-import appIcon from '@/assets/icon.png';
-import { Asset } from 'expo-asset';
 import { TextInput } from 'react-native';
 
 // On a phone, a covered screen keeps its layout. With display: none, FlashList would measure every row as 0 high
@@ -13,10 +11,7 @@ const DRAG_THRESHOLD_PX = 20;
 
 /** Closes the gaps between React Native for Web and a phone that the app's libraries run into. */
 export function applyBrowserShims() {
-  document.head.append(
-    Object.assign(document.createElement('style'), { textContent: PAGE_STYLES }),
-    Object.assign(document.createElement('link'), { rel: 'icon', href: Asset.fromModule(appIcon).uri }),
-  );
+  document.head.append(Object.assign(document.createElement('style'), { textContent: PAGE_STYLES }));
 
   // The sheet library's text input calls currentlyFocusedInput on blur, and getScrollableNode to identify itself.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });

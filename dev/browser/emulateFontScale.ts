@@ -10,5 +10,6 @@ export function emulateFontScale(fontScale: number) {
     );
     return `[class*="${className}"]:not([data-testid="record-capture"] *) { font-size: ${String(fontSize)}px; line-height: ${String(lineHeight)}px }`;
   });
+  rules.push(`input, textarea { font-size: ${16 * fontScale}px !important }`);
   document.head.append(Object.assign(document.createElement('style'), { textContent: rules.join('\n') }));
 }

@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { useState } from 'react';
 import { useFeedback } from './useFeedback';
 
@@ -8,13 +9,9 @@ export function useInlineError() {
 
   /** Returns false, after setting errorMessage, when the synchronous action throws. */
   function tryAction(action: () => void): boolean {
-    try {
-      action();
-      return true;
-    } catch (error) {
-      setErrorMessage(describeError(error));
-      return false;
-    }
+    const [error] = attempt(action);
+    setErrorMessage(error ? describeError(error) : null);
+    return !error;
   }
 
   return { errorMessage, tryAction };

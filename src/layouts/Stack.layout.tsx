@@ -1,11 +1,13 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useTextSpace } from '@/components/ui/useTextSpace';
 import { useAppNavigation } from '@/contexts/useAppNavigation';
 import { useLocalizer } from '@/contexts/useLocalizer';
 import { ActionBar } from './ActionBar';
@@ -33,6 +35,7 @@ export function StackLayout({
   const { t } = useLocalizer();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
+  const titleVariant = useTextSpace() === 'compact' ? 'heading' : 'title';
 
   return (
     <View
@@ -42,7 +45,7 @@ export function StackLayout({
       <View className="flex-row items-center gap-2 px-4 pt-3 pb-1.5">
         <IconButton icon={ArrowLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
         <View className="ml-1 min-h-12 flex-1 justify-center">
-          <Text variant="title" role="heading" numberOfLines={2}>
+          <Text variant={titleVariant} role="heading" numberOfLines={2}>
             {title}
           </Text>
           {subtitle ? (
@@ -60,7 +63,7 @@ export function StackLayout({
             </View>
           ) : null}
           {subtitleAction && (
-            <Pressable
+            <Touchable
               role="button"
               aria-label={subtitleAction.label}
               onPress={subtitleAction.onPress}

@@ -1,5 +1,5 @@
-import { keyBy } from 'es-toolkit';
-import { assert, asyncProperty, constantFrom, jsonValue, nat, oneof, uint8Array } from 'fast-check';
+import { attemptAsync, keyBy } from 'es-toolkit';
+import { assert, asyncProperty, constantFrom, integer, jsonValue, nat, oneof, uint8Array } from 'fast-check';
 import JSZip from 'jszip';
 import { serializeDataset } from '@/lib/export/recordsFile';
 import type { Dataset } from '@/types/export.types';
@@ -116,6 +116,8 @@ test('fills in missing coordinates and overwrites nothing', async () => {
 test.each([
   ['a truncated file', 'importDamaged', fileText.slice(0, 300)],
   ['a latitude out of range', 'importDamaged', fileText.replace('"lat":null', '"lat":91')],
+  ['the year 9999', 'importDamaged', fileText.replace('2027-01-08', '9999-12-31')],
+  ['a quality that contradicts the RSRP', 'importDamaged', fileText.replace('"excellent"', '"poor"')],
   ['a truncated ZIP', 'importDamaged', 'PK\u0003\u0004'],
   ['an empty file', 'importForeign', ''],
   ['a JPEG', 'importForeign', new Uint8Array([0xff, 0xd8, 0xff, 0xe0])],
@@ -133,8 +135,32 @@ test.each([
   expect(services.device.values.size).toBe(0);
 });
 
+test('refuses a ZIP whose checksum shows a changed digit', async () => {
+  const zipText = await new JSZip().file('records.json', fileText).generateAsync({ type: 'binarystring' });
+  const damagedZip = Buffer.from(zipText.replace('"pci":101', '"pci":109'), 'binary');
+  await expect(importContent(setUpServices(), damagedZip)).rejects.toMatchObject({ code: 'importDamaged' });
+});
+
+test.each([
+  ['rsrq', -43, 20],
+  ['sinr', -23, 40],
+  ['pci', 0, 1007],
+  ['utcOffsetMinutes', -720, 840],
+])('imports any %s exactly when it is from %i to %i', async (key, min, max) => {
+  await assert(
+    asyncProperty(integer({ min: min - 50, max: max + 50 }), async (value) => {
+      const services = setUpServices();
+      await attemptAsync(() =>
+        importContent(services, fileText.replace(new RegExp(`"${key}":-?\\d+`), `"${key}":${value}`)),
+      );
+      expect(readStoredRecords(services.device)).toHaveLength(value >= min && value <= max ? 1 : 0);
+    }),
+    { ...PROPERTY_OPTIONS, numRuns: 40 },
+  );
+});
+
 test('refuses an oversized file without reading it', async () => {
-  const file = { sizeBytes: 250_000_001, readBytes: jest.fn() };
+  const file = { sizeBytes: 250_000_001, readBytes: jest.fn(), releaseFile: jest.fn() };
   await expect(setUpServices().backup.planImport(file)).rejects.toMatchObject({ code: 'importTooLarge' });
   expect(file.readBytes).not.toHaveBeenCalled();
 });

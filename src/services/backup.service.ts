@@ -3,7 +3,7 @@ import { AppError } from '@/lib/errors/AppError';
 import {
   MAX_IMPORT_BYTES,
   parseRecordsFile,
-  parseStoredRecord,
+  parseImportedRecord,
   RECORDS_FILE_NAME,
   serializeDataset,
 } from '@/lib/export/recordsFile';
@@ -11,7 +11,7 @@ import { getCoordinates } from '@/lib/records/coordinates';
 import type { Dataset, SelectedFile } from '@/types/export.types';
 import type { MeasurementRecord } from '@/types/record.types';
 import { readRecordsFile } from './export/readRecordsFile';
-import type { JobOptions, JobRunner } from './jobRunner';
+import { JobCancelledError, type Job, type JobOptions, type JobRunner } from './jobRunner';
 import type { RecordService } from './record.service';
 import type { ShareService } from './share.service';
 import type { Database } from './storage/database';
@@ -66,7 +66,7 @@ export function createBackupService({ database, records, sharing, jobs }: Depend
     return jobs.runJob(options, async (job) => {
       await job.reportProgress({ stage: 'reading', doneCount: 0, totalCount: 0 });
       const content = parseRecordsFile(await readRecordsFile(file));
-      const fileRecords = await job.mapItems('reading', content.records, parseStoredRecord);
+      const fileRecords = await job.mapItems('reading', content.records, parseImportedRecord);
 
       const additions = {
         targets: filterNewRows(content.targets, database.targets),
@@ -88,25 +88,31 @@ export function createBackupService({ database, records, sharing, jobs }: Depend
   }
 
   /** Targets are stored before the records that refer to them. An interrupted import can be repeated. */
-  function applyImport(
-    { additions, coordinateSources }: ImportPlan,
-    options: JobOptions = {},
-  ): Promise<void> {
-    return jobs.runJob(options, async (job) => {
-      database.targets.putRows(filterNewRows(additions.targets, database.targets));
-      database.surveys.putRows(filterNewRows(additions.surveys, database.surveys));
-      for (const [index, batch] of chunk(additions.records, IMPORT_BATCH_SIZE).entries()) {
-        await job.reportProgress({
-          stage: 'importing',
-          doneCount: index * IMPORT_BATCH_SIZE,
-          totalCount: additions.records.length,
-        });
-        records.addRecords(batch);
-      }
-      await job.mapItems('importing', coordinateSources, ({ id, lat, lon, accuracyM }) =>
-        records.updateRecords([id], { lat, lon, accuracyM }),
-      );
-    });
+  async function storeAdditions({ additions, coordinateSources }: ImportPlan, job: Job) {
+    database.targets.putRows(filterNewRows(additions.targets, database.targets));
+    database.surveys.putRows(filterNewRows(additions.surveys, database.surveys));
+    for (const [index, batch] of chunk(additions.records, IMPORT_BATCH_SIZE).entries()) {
+      await job.reportProgress({
+        stage: 'importing',
+        doneCount: index * IMPORT_BATCH_SIZE,
+        totalCount: additions.records.length,
+      });
+      records.addRecords(batch);
+    }
+    await job.mapItems('importing', coordinateSources, ({ id, lat, lon, accuracyM }) =>
+      records.updateRecords([id], { lat, lon, accuracyM }),
+    );
+  }
+
+  async function applyImport(plan: ImportPlan, options: JobOptions = {}) {
+    try {
+      await jobs.runJob(options, (job) => storeAdditions(plan, job));
+    } catch (error) {
+      // Unlike a cancelled export, a cancelled import has changed something, which the user must learn.
+      throw error instanceof JobCancelledError
+        ? new AppError('importCancelled', 'The import was cancelled')
+        : error;
+    }
   }
 
   return { shareBackup, planImport, applyImport };

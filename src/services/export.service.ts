@@ -3,23 +3,22 @@ import { AppError } from '@/lib/errors/AppError';
 import { createCsvFormatter } from '@/lib/export/createCsvFormatter';
 import { assignImagePaths, buildExportBaseName } from '@/lib/export/exportFileNames';
 import { RECORDS_FILE_NAME, serializeDataset } from '@/lib/export/recordsFile';
-import { getPageLayout } from '@/lib/export/report/getPageLayout';
 import type { Report } from '@/lib/export/report/report.types';
-import { getLocalizer } from '@/lib/format/localizer';
-import { removeHiddenCoordinates } from '@/lib/records/coordinates';
-import { compareTimestamps } from '@/lib/records/recordTime';
-import type { Device } from '@/types/device.types';
-import { MAX_EXPORT_RECORD_COUNTS, type ExportFormat, type ExportSelection } from '@/types/export.types';
+import { listMeasurements } from '@/lib/surveys/surveyResult';
+import {
+  MAX_EXPORT_RECORD_COUNTS,
+  type Dataset,
+  type ExportFormat,
+  type ExportSelection,
+  type PdfPrinter,
+} from '@/types/export.types';
 import type { ChunkWriter } from '@/types/storage.types';
-import { printReport } from './export/printReport';
+import { loadReport, type ReportSources } from './export/loadReport';
+import { createReportPrinter } from './export/reportPrinter';
 import { writeZip } from './export/zipArchive';
 import type { ImageService } from './image.service';
 import type { Job, JobOptions, JobRunner } from './jobRunner';
-import type { RecordService } from './record.service';
-import type { SettingsService } from './settings.service';
 import type { ShareService } from './share.service';
-import type { SurveyService } from './survey.service';
-import type { TargetService } from './target.service';
 
 const MIME_TYPES: Record<ExportFormat, string> = {
   pdf: 'application/pdf',
@@ -27,50 +26,32 @@ const MIME_TYPES: Record<ExportFormat, string> = {
   zip: 'application/zip',
 };
 
-interface Dependencies extends Pick<Device, 'pdfPrinter' | 'phoneInfo'> {
-  records: RecordService;
-  targets: TargetService;
-  surveys: SurveyService;
+interface Dependencies extends ReportSources {
+  pdfPrinter: PdfPrinter;
   images: ImageService;
-  settings: SettingsService;
   sharing: ShareService;
   jobs: JobRunner;
 }
 
-export function createExportService({
-  pdfPrinter,
-  phoneInfo,
-  records,
-  targets,
-  surveys,
-  images,
-  settings,
-  sharing,
-  jobs,
-}: Dependencies) {
+export function createExportService({ pdfPrinter, images, sharing, jobs, ...sources }: Dependencies) {
+  const { records, targets, surveys } = sources;
+  const { printReport } = createReportPrinter(images, pdfPrinter);
   const textEncoder = new TextEncoder();
 
-  /** Hidden coordinates are removed here, so that no format can show them. */
-  async function loadReport({ recordIds, surveyIds = [] }: ExportSelection, job: Job): Promise<Report> {
-    const readableRecords = compact(await job.mapItems('reading', recordIds, records.loadRecord));
-    const surveyResults = surveyIds.map(surveys.getResult);
-    const targetIds = [
-      ...readableRecords.map(({ targetId }) => targetId),
-      ...surveyResults.flatMap(({ survey }) => survey.targetIds),
-    ];
-    const { reportCustomer, reportPreparedBy } = settings.store.getState();
+  /** A survey holds the values of its points, so it is included only when all of its records are. */
+  function buildDataset(report: Report): Dataset {
+    const recordIds = new Set(report.records.map(({ id }) => id));
+    const isWithheld = (recordId: string) =>
+      !recordIds.has(recordId) && records.getSummary(recordId) !== undefined;
+    const wholeSurveys = report.surveys.filter(
+      ({ id }) =>
+        !listMeasurements(surveys.getResult(id).points).some(({ recordId }) => isWithheld(recordId)),
+    );
+    const surveyTargets = compact(wholeSurveys.flatMap(({ targetIds }) => targetIds.map(targets.getTarget)));
     return {
-      records: readableRecords
-        .map(removeHiddenCoordinates)
-        .sort((first, second) => compareTimestamps(first.takenAt, second.takenAt)),
-      targets: compact(uniq(targetIds).map(targets.getTarget)),
-      surveyResults: surveyResults.sort((first, second) =>
-        compareTimestamps(first.survey.startedAt, second.survey.startedAt),
-      ),
-      customer: reportCustomer,
-      preparedBy: reportPreparedBy,
-      pageLayout: getPageLayout(phoneInfo.getRegionCode()),
-      localizer: getLocalizer(settings.getLanguage()),
+      records: report.records,
+      targets: uniq([...report.targets, ...surveyTargets]),
+      surveys: wholeSurveys,
     };
   }
 
@@ -90,13 +71,9 @@ export function createExportService({
   async function writeEvidenceZip(report: Report, writeChunk: ChunkWriter, job: Job) {
     const baseName = buildExportBaseName(report);
     const imagePaths = assignImagePaths(report);
-    const dataset = {
-      records: report.records,
-      targets: report.targets,
-      surveys: report.surveyResults.map(({ survey }) => survey),
-    };
+    const dataset = buildDataset(report);
     const entries = [
-      { path: `${baseName}.pdf`, bytes: await printReport(report, images, pdfPrinter, job) },
+      { path: `${baseName}.pdf`, bytes: await printReport(report, job) },
       { path: `${baseName}.csv`, bytes: await buildCsv(report, job, imagePaths) },
       { path: RECORDS_FILE_NAME, bytes: textEncoder.encode([...serializeDataset(dataset)].join('')) },
       ...(await job.mapItems('images', [...imagePaths], async ([recordId, path]) => ({
@@ -119,12 +96,12 @@ export function createExportService({
         throw new AppError('tooManyRecords', `${recordCount} records exceed the limit of format ${format}`);
       }
 
-      const report = await loadReport(selection, job);
+      const report = await loadReport(format, selection, sources, job);
       await sharing.shareExport(
         `${buildExportBaseName(report)}.${format}`,
         MIME_TYPES[format],
         async (writeChunk) => {
-          if (format === 'pdf') writeChunk(await printReport(report, images, pdfPrinter, job));
+          if (format === 'pdf') writeChunk(await printReport(report, job));
           if (format === 'csv') writeChunk(await buildCsv(report, job));
           if (format === 'zip') await writeEvidenceZip(report, writeChunk, job);
           job.throwIfCancelled();

@@ -2,6 +2,7 @@ import { Mutex } from 'es-toolkit';
 import { v5 as createNameUuid } from 'uuid';
 import { AppError } from '@/lib/errors/AppError';
 import { getLocalizer } from '@/lib/format/localizer';
+import { removeHiddenCoordinates } from '@/lib/records/coordinates';
 import { buildImageFileName } from '@/lib/records/recordNames';
 import type { RecordImageRenderer, RecordImageRequest } from '@/types/image.types';
 import type { FileStore } from '@/types/storage.types';
@@ -37,7 +38,7 @@ export function createImageService({
   function loadContent(recordId: string): ImageContent {
     const record = records.loadRecord(recordId);
     if (!record) throw new AppError('recordUnreadable', `Record ${recordId} is missing or unreadable`);
-    return { record, target: targets.getTarget(record.targetId) };
+    return { record: removeHiddenCoordinates(record), target: targets.getTarget(record.targetId) };
   }
 
   /** The directory name is a hash of everything that the image shows, so an outdated file never matches. */

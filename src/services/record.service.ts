@@ -46,8 +46,16 @@ export function createRecordService(
     const newRecords = records
       .filter(({ id }) => !summaries.hasStoredRow(id))
       .map((record) => recordSchema.parse(record));
-    for (const { id, payload } of newRecords) jsonStore.writeValue(PAYLOAD_KEY_PREFIX + id, payload);
-    summaries.putRows(newRecords.map(summarizeRecord));
+    try {
+      for (const { id, payload } of newRecords) jsonStore.writeValue(PAYLOAD_KEY_PREFIX + id, payload);
+      summaries.putRows(newRecords.map(summarizeRecord));
+    } catch (error) {
+      // A payload without a summary is unreachable and would only take up space.
+      for (const { id } of newRecords) {
+        if (!summaries.hasStoredRow(id)) jsonStore.deleteValue(PAYLOAD_KEY_PREFIX + id);
+      }
+      throw error;
+    }
   }
 
   function saveReading(reading: FrozenReading, annotations: Partial<RecordAnnotations>) {

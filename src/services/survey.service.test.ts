@@ -4,6 +4,7 @@ import { buildPoints, buildSurvey, buildTarget } from '@dev/data/builders';
 import { buildLteReading, buildSignalReading } from '@dev/data/sampleReadings';
 import { buildLteCell, buildNrCell } from '@dev/signals/cellSnapshots';
 import { readStoredRecords, setUpServices } from '@test/openServices';
+import { freezeReading } from './freezeReading';
 
 const firstPoint = buildTarget({ floor: '1', location: 'Point 1' });
 const secondPoint = buildTarget({ floor: '1', location: 'Point 2' });
@@ -20,7 +21,7 @@ function setUpSurvey(targets = [firstPoint, secondPoint, thirdPoint]) {
     getResult: () => services.surveys.getResult(survey.id),
     measurePoint: (point: Target, rsrp: number | null) => {
       jest.advanceTimersByTime(1000);
-      services.surveys.savePoint(survey.id, point.id, buildLteReading(rsrp).payload);
+      services.surveys.savePoint(survey.id, point.id, freezeReading(buildLteReading(rsrp)));
     },
   };
 }
@@ -62,11 +63,11 @@ test('the latest reading of a point counts', () => {
 
 test('on 5G NSA the result has the anchor and the record has both', () => {
   const { surveys, surveyId, getResult, device } = setUpSurvey();
-  const { payload } = buildSignalReading([
+  const reading = buildSignalReading([
     buildLteCell({ rsrp: -104 }),
     buildNrCell({ connectionStatus: 'secondary', rsrp: -78 }),
   ]);
-  surveys.savePoint(surveyId, firstPoint.id, payload);
+  surveys.savePoint(surveyId, firstPoint.id, freezeReading(reading));
   expect(getResult().points[0]?.measurement).toMatchObject({ rsrp: -104, rat: 'LTE', isAnchor: true });
   expect(readStoredRecords(device)).toMatchObject([{ payload: { rsrp: -78, anchor: { rsrp: -104 } } }]);
 });
@@ -100,6 +101,21 @@ test("moving and deleting targets does not alter a finished survey's result", ()
   targets.updateTarget(firstPoint, { ...firstPoint, floor: '5' });
   targets.deleteTarget(secondPoint.id, 'delete');
   expect(getResult()).toEqual(expectedResult);
+});
+
+test('undoing the record of a deleted target keeps the current point', () => {
+  const { surveys, surveyId, targets, records, measurePoint, getResult } = setUpSurvey();
+  measurePoint(firstPoint, -80);
+  targets.deleteTarget(firstPoint.id, 'unassign');
+  for (const summary of records.store.getState()) surveys.undoSave(surveyId, summary);
+  expect(findCurrentPoint(getResult())?.targetId).toBe(secondPoint.id);
+});
+
+test('a record from the future is not the last save', () => {
+  const { surveys, surveyId, measurePoint } = setUpSurvey();
+  measurePoint(firstPoint, -80);
+  jest.setSystemTime(Date.now() - 3_600_000);
+  expect(surveys.findLastRecord(surveyId)).toBeUndefined();
 });
 
 test('deleting a survey keeps its records', () => {

@@ -2,10 +2,8 @@ import { invariant } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import { findNextPoint } from '@/lib/surveys/surveyOrder';
 import { buildSurveyResult, type SurveyResult } from '@/lib/surveys/surveyResult';
-import type { RecordSummary } from '@/types/record.types';
-import type { SignalPayload } from '@/types/signal.types';
+import type { FrozenReading, RecordSummary } from '@/types/record.types';
 import type { Survey, SurveyFields } from '@/types/survey.types';
-import { freezeReading } from './freezeReading';
 import type { RecordService } from './record.service';
 import type { Database } from './storage/database';
 
@@ -40,14 +38,22 @@ export function createSurveyService({ surveys, targets }: Database, records: Rec
   }
 
   /** The record is stored first. After a crash between the two writes, the survey resumes at the saved point. */
-  function savePoint(surveyId: string, targetId: string, payload: SignalPayload) {
-    records.saveReading(freezeReading({ kind: 'signal', payload }), { surveyId, targetId });
+  function savePoint(surveyId: string, targetId: string, reading: FrozenReading) {
+    records.saveReading(reading, { surveyId, targetId });
     goToNextPoint(surveyId, targetId);
+  }
+
+  /** Ignores a record from the future, which a corrected clock or an import can leave. */
+  function findLastRecord(surveyId: string): RecordSummary | undefined {
+    const now = new Date().toISOString();
+    return records.store
+      .getState()
+      .find((summary) => summary.surveyId === surveyId && summary.takenAt <= now);
   }
 
   /** Returns to the record's point and deletes the record. An earlier reading of that point counts again. */
   function undoSave(surveyId: string, { id, targetId }: Pick<RecordSummary, 'id' | 'targetId'>) {
-    goToPoint(surveyId, targetId);
+    if (targetId !== null) goToPoint(surveyId, targetId);
     records.deleteRecords([id]);
   }
 
@@ -67,6 +73,7 @@ export function createSurveyService({ surveys, targets }: Database, records: Rec
     goToPoint,
     goToNextPoint,
     savePoint,
+    findLastRecord,
     undoSave,
     finishSurvey,
     renameSurvey: (surveyId: string, name: string) => updateSurvey(surveyId, { name }),

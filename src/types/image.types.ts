@@ -14,6 +14,7 @@ export interface ViewCapturer {
 }
 
 export interface RecordImageRequest {
+  /** Without hidden coordinates. */
   record: MeasurementRecord;
   target: Target | undefined;
   /** 'full' is the shared PNG. 'thumbnail' is a small JPEG of the reading alone, for the PDF. */

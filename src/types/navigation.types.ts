@@ -22,7 +22,8 @@ export type RootStackParamList = ToolParamList & {
   /** A null building lists the surveys of all buildings. */
   surveys: { building: string | null };
   addPoints: { building: string | null; isForNewSurvey: boolean };
-  surveyForm: { building: string };
+  /** includesAllPoints starts with the whole building instead of the previous survey's points. */
+  surveyForm: { building: string; includesAllPoints?: boolean };
   surveyMeasurement: { surveyId: string };
   surveyResult: { surveyId: string };
   surveyComparison: { surveyIds: [string, string] };

@@ -80,7 +80,7 @@ export type Reading<Kind extends RecordKind = RecordKind> = {
 
 export type RecordTime = Pick<RecordMetadata, 'takenAt' | 'utcOffsetMinutes'>;
 
-/** A reading as it stood at Hold or Save. Its id becomes the record's, so saving it twice stores one record. */
+/** A reading as it stood at Hold or Save. Its id becomes the record's, so a retried save stores one record. */
 export type FrozenReading = Reading & RecordTime & Pick<RecordMetadata, 'id' | 'held'>;
 
 export type ImageOptions = Pick<RecordMetadata, 'includeChart' | 'includeNeighbors' | 'includeCoordinates'>;

@@ -17,21 +17,23 @@ export type SignalQuality = (typeof SIGNAL_QUALITIES)[number];
 const ratSchema = z.enum(['NR', 'LTE']);
 export type Rat = z.infer<typeof ratSchema>;
 
-/** The NR range contains the LTE range. */
+// Each range covers both RATs.
 const rsrpSchema = createRangeSchema(RSRP_RANGES_DBM.NR);
+const rsrqSchema = createRangeSchema({ min: -43, max: 20 });
+const pciSchema = z.int().min(0).max(1007);
 
 const servingCellSchema = z.object({
   rat: ratSchema,
   rsrp: rsrpSchema,
-  rsrq: z.number().nullable(),
-  sinr: z.number().nullable(),
-  rssi: z.number().nullable(),
+  rsrq: rsrqSchema.nullable(),
+  sinr: createRangeSchema({ min: -23, max: 40 }).nullable(),
+  rssi: createRangeSchema({ min: -113, max: -51 }).nullable(),
   band: z.string().nullable(),
-  pci: z.int().nullable(),
-  tac: z.int().nullable(),
+  pci: pciSchema.nullable(),
+  tac: z.int().nonnegative().nullable(),
   cellId: z.string().regex(/^\d+$/).nullable(),
-  arfcn: z.int().nullable(),
-  frequencyMhz: z.number().nullable(),
+  arfcn: z.int().nonnegative().nullable(),
+  frequencyMhz: z.number().nonnegative().nullable(),
   /** Time since the modem took the measurement. Null when unknown. */
   ageMs: z.number().nullable(),
 });
@@ -39,10 +41,10 @@ export type ServingCell = z.infer<typeof servingCellSchema>;
 
 const neighborCellSchema = z.object({
   rat: ratSchema,
-  pci: z.int(),
+  pci: pciSchema,
   band: z.string().nullable(),
   rsrp: rsrpSchema,
-  rsrq: z.number().nullable(),
+  rsrq: rsrqSchema.nullable(),
   isInterferer: z.boolean(),
 });
 export type NeighborCell = z.infer<typeof neighborCellSchema>;

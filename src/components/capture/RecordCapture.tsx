@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/contexts/useLocalizer';
 import { joinParts, limitLineBreaks } from '@/lib/format/text';
 import { formatFields } from '@/lib/kinds/kindDefinitions';
-import { formatCoordinates, getCoordinates, removeHiddenCoordinates } from '@/lib/records/coordinates';
+import { formatCoordinates, getCoordinates } from '@/lib/records/coordinates';
 import { getShortId } from '@/lib/records/recordNames';
 import { formatRecordDateTime } from '@/lib/records/recordTime';
 import { getFullTargetLabel } from '@/lib/targets/targetLabels';
@@ -34,7 +34,7 @@ export function RecordCapture({ record, target, variant }: RecordImageRequest) {
 
   const { title, subtitle } = getFullTargetLabel(target, t);
   const conditions = formatFields(record, localizer).filter(({ isCondition }) => isCondition);
-  const coordinates = getCoordinates(removeHiddenCoordinates(record));
+  const coordinates = getCoordinates(record);
   return (
     <View className="px-5 pt-5 pb-1.5">
       <View className="gap-0.5 pb-3.5">

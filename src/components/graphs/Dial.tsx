@@ -5,7 +5,7 @@ import { G, Path, Svg } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import { useFillColor, useSurfaceColor } from '@/components/ui/theme';
 import { useLocalizer } from '@/contexts/useLocalizer';
-import { buildSegmentPath, getDialPoint } from '@/lib/graphs/dialGeometry';
+import { buildSegmentPath, DIAL_SWEEP_DEG, getDialAngle, getDialPoint } from '@/lib/graphs/dialGeometry';
 import { getRangeFraction } from '@/lib/math/range';
 import type { NumberRange } from '@/types/common.types';
 import type { Tone } from '@/types/theme.types';
@@ -14,7 +14,7 @@ import { useAnimatedNumber } from './useAnimatedNumber';
 
 const SIZE = { width: 256, height: 228 };
 const CENTER = { x: 128, y: 132 };
-const SWEEP_DEG = 270;
+
 const ARC = { radius: 97, thickness: 16 };
 const ZONE_RING = { radius: 113, thickness: 4 };
 const TICK_LABEL_SIZE = { width: 44, height: 16 };
@@ -89,7 +89,7 @@ export function Dial({
       })}
       <View className="absolute top-[82px] right-0 left-0 items-center">
         <Text variant={formattedValue.length > 4 ? 'longReading' : 'reading'}>{formattedValue}</Text>
-        <Text tone="muted" maxFontSizeMultiplier={1.2} className="-mt-1.5">
+        <Text variant="dialCaption" tone="muted">
           {caption}
         </Text>
       </View>
@@ -110,7 +110,7 @@ function ZoneSegment({ zone, range }: { zone: DialZone; range: NumberRange }) {
 function ValueArc({ fraction, tone }: { fraction: number; tone: Tone }) {
   const animatedFraction = useAnimatedNumber(fraction, 300);
   const knobProps = useAnimatedProps(() => {
-    const angle = ((animatedFraction.get() - 0.5) * SWEEP_DEG * Math.PI) / 180;
+    const angle = getDialAngle(animatedFraction.get());
     return { cx: ARC.radius * Math.sin(angle), cy: -ARC.radius * Math.cos(angle) };
   });
   const color = useFillColor(tone);
@@ -120,8 +120,8 @@ function ValueArc({ fraction, tone }: { fraction: number; tone: Tone }) {
       <ProgressArc
         {...ARC}
         fraction={animatedFraction}
-        startDeg={-SWEEP_DEG / 2}
-        sweepDeg={SWEEP_DEG}
+        startDeg={-DIAL_SWEEP_DEG / 2}
+        sweepDeg={DIAL_SWEEP_DEG}
         color={color}
       />
       <AnimatedCircle

@@ -5,11 +5,12 @@ import { SystemSettingsButton } from '@/components/tools/SystemSettingsButton';
 import { TOOL_ICONS } from '@/components/tools/toolIcons';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useLocalizer } from '@/contexts/useLocalizer';
+import { isCoverageGap } from '@/lib/signal/buildSignalPayload';
 import type { SignalMeasurement } from '@/lib/signal/createSignalMeter';
 import { SensorMessage } from './SensorMessage';
 import type { SensorCondition } from './useSensor';
 
-const REMEDIES = {
+const OPTIONS_BY_REASON = {
   airplaneMode: { icon: Plane, settingsPage: 'airplaneMode' },
   noSim: { icon: CardSim, settingsPage: 'network' },
   locationDisabled: { icon: MapPinOff, settingsPage: 'location' },
@@ -34,7 +35,7 @@ export function CellStateMessage({
       />
     );
   }
-  if (statusReason === 'noServingCell' || statusReason === 'unsupportedRat') {
+  if (isCoverageGap(statusReason)) {
     return (
       <StateMessage
         icon={TOOL_ICONS.signal}
@@ -45,7 +46,7 @@ export function CellStateMessage({
       </StateMessage>
     );
   }
-  const { icon, settingsPage } = REMEDIES[statusReason];
+  const { icon, settingsPage } = OPTIONS_BY_REASON[statusReason];
   return (
     <StateMessage
       icon={icon}

@@ -45,6 +45,15 @@ describe.each(['Signal', 'Sound', 'Light', 'Vibration', 'Level', 'Barometer', 'N
     expect(getCommitCount() - initialCount).toBeLessThanOrEqual(10);
   });
 
+  test('does not render Home behind it', async () => {
+    await renderTool(toolName);
+    const homeTitle = screen.getByText('Take your first reading', { includeHiddenElements: true });
+    const initialProps = homeTitle.props;
+    await advanceTime(1000);
+    // Each render gives an element a new props object.
+    expect(homeTitle.props).toBe(initialProps);
+  });
+
   test('requests no permission by opening', async () => {
     const device = await renderTool(toolName, 'permissions-not-asked');
     expect(device.log.permissionRequests).toEqual([]);

@@ -2,7 +2,7 @@ import type { ChartPoint } from '@/lib/graphs/chartGeometry';
 import { createMinuteHistory } from '@/lib/meters/createMinuteHistory';
 import type { Meter } from '@/types/source.types';
 
-/** Ignores a pressure that is not positive, for which altitude is undefined. history is in hPa. */
+/** Has no value while the pressure is not positive, where altitude is undefined. history is in hPa. */
 export function createPressureMeter(): Meter<number, { hPa: number; history: ChartPoint[] }> {
   const history = createMinuteHistory();
   let latestHPa: number | null = null;

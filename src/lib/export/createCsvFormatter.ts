@@ -8,8 +8,11 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Text that a spreadsheet would evaluate, which gets a leading apostrophe. A plain negative number is exempt. */
 const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r＝＋－＠]/;
 
-export function createCsvFormatter({ t }: Localizer): { header: string; formatRow: (row: CsvRow) => string } {
-  const { headers, getCells } = createCsvColumns(t);
+export function createCsvFormatter(localizer: Localizer): {
+  header: string;
+  formatRow: (row: CsvRow) => string;
+} {
+  const { headers, getCells } = createCsvColumns(localizer);
   return { header: BYTE_ORDER_MARK + formatLine(headers), formatRow: (row) => formatLine(getCells(row)) };
 }
 

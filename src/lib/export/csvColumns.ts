@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
+import type { Localizer } from '@/lib/format/localizer';
 import { KIND_DEFINITIONS } from '@/lib/kinds/kindDefinitions';
 import { roundToDigits } from '@/lib/math/roundToDigits';
 import { formatIsoWithOffset } from '@/lib/records/recordTime';
-import { getVerdict } from '@/lib/surveys/surveyLabels';
-import { getJudgedCell, isPassing } from '@/lib/surveys/surveyResult';
+import { describeSurveyOutcome } from '@/lib/surveys/surveyLabels';
 import { RECORD_KINDS, type MeasurementRecord, type Reading, type RecordKind } from '@/types/record.types';
 import type { Survey } from '@/types/survey.types';
 import { TARGET_NAME_FIELDS, type Target } from '@/types/target.types';
@@ -24,8 +24,12 @@ interface CommonColumn {
 }
 
 /** The columns are the same for every export: the common ones, then the fields of each kind. */
-export function createCsvColumns(t: TFunction): { headers: string[]; getCells: (row: CsvRow) => Cell[] } {
-  const commonColumns = listCommonColumns(t);
+export function createCsvColumns(localizer: Localizer): {
+  headers: string[];
+  getCells: (row: CsvRow) => Cell[];
+} {
+  const { t } = localizer;
+  const commonColumns = listCommonColumns(localizer);
   return {
     headers: [
       ...commonColumns.map(({ header }) => header),
@@ -42,7 +46,8 @@ export function createCsvColumns(t: TFunction): { headers: string[]; getCells: (
   };
 }
 
-function listCommonColumns(t: TFunction): CommonColumn[] {
+function listCommonColumns(localizer: Localizer): CommonColumn[] {
+  const { t } = localizer;
   return [
     { header: t('records.fields.time'), getCell: ({ record }) => formatIsoWithOffset(record) },
     { header: t('records.fields.tool'), getCell: ({ record }) => t(`tool.names.${record.kind}`) },
@@ -67,17 +72,15 @@ function listCommonColumns(t: TFunction): CommonColumn[] {
     },
     { header: t('surveys.survey'), getCell: ({ survey }) => survey?.name },
     { header: `${t('surveys.threshold')} (dBm)`, getCell: ({ survey }) => survey?.thresholdDbm },
-    { header: t('surveys.result'), getCell: (row) => getSurveyVerdict(row, t) },
+    {
+      header: t('surveys.result'),
+      getCell: ({ record, survey }) => describeSurveyOutcome(record, survey, localizer)?.label,
+    },
     { header: t('records.fields.phone'), getCell: ({ record }) => record.phoneModel },
     { header: t('records.fields.appVersion'), getCell: ({ record }) => record.appVersion },
     { header: t('records.fields.id'), getCell: ({ record }) => record.id },
     { header: t('records.image.title'), getCell: ({ imagePath }) => imagePath },
   ];
-}
-
-function getSurveyVerdict({ record, survey }: CsvRow, t: TFunction): string | null {
-  if (!survey || record.kind !== 'signal') return null;
-  return getVerdict(isPassing(getJudgedCell(record.payload).rsrp, survey.thresholdDbm), t).label;
 }
 
 /** Example: "Signal: RSRP (dBm)". */

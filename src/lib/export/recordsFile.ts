@@ -1,6 +1,8 @@
 import { attempt, chunk } from 'es-toolkit';
 import { z, type ZodType } from 'zod';
 import { AppError } from '@/lib/errors/AppError';
+import { KIND_DEFINITIONS } from '@/lib/kinds/kindDefinitions';
+import { classifyRsrp } from '@/lib/signal/quality';
 import type { Dataset } from '@/types/export.types';
 import { recordSchema, type MeasurementRecord } from '@/types/record.types';
 import { surveySchema } from '@/types/survey.types';
@@ -34,10 +36,15 @@ export function* serializeDataset({ targets, surveys, records }: Dataset): Gener
   yield '\n]}\n';
 }
 
+/** Tells a damaged records.json from a foreign file when text cannot be parsed. */
+export function hasFormatName(text: string): boolean {
+  return text.includes(FORMAT_NAME);
+}
+
 /** Throws an AppError that tells a foreign file, a newer version and a damaged file apart. */
 export function parseRecordsFile(text: string): z.infer<typeof contentSchema> {
   const [syntaxError, json] = attempt((): unknown => JSON.parse(text));
-  if (syntaxError && text.includes(FORMAT_NAME))
+  if (syntaxError && hasFormatName(text))
     throw new AppError('importDamaged', 'The file is not valid JSON', { cause: syntaxError });
 
   const header = headerSchema.safeParse(json).data;
@@ -47,8 +54,17 @@ export function parseRecordsFile(text: string): z.infer<typeof contentSchema> {
   return parseContent(contentSchema, json);
 }
 
-export function parseStoredRecord(json: unknown): MeasurementRecord {
-  return parseContent(recordSchema, json);
+export function parseImportedRecord(json: unknown): MeasurementRecord {
+  const record = parseContent(recordSchema, json);
+  const hasWrongQuality =
+    record.kind === 'signal' && record.payload.qualityBand !== classifyRsrp(record.payload.rsrp);
+  if (hasWrongQuality || record.category !== KIND_DEFINITIONS[record.kind].category) {
+    throw new AppError(
+      'importDamaged',
+      `The category or qualityBand of record ${record.id} contradicts its values`,
+    );
+  }
+  return record;
 }
 
 function parseContent<Value>(schema: ZodType<Value>, json: unknown): Value {

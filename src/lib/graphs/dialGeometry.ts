@@ -1,10 +1,11 @@
 import { arc, pointRadial } from 'd3-shape';
 
-const SWEEP_RADIANS = 1.5 * Math.PI;
+export const DIAL_SWEEP_DEG = 270;
 
-/** Radians clockwise from the top, for a fraction from 0 to 1 of the 270° sweep. */
-function getDialAngle(fraction: number): number {
-  return (fraction - 0.5) * SWEEP_RADIANS;
+/** Radians clockwise from the top, for a fraction from 0 to 1 of the sweep. It also runs on the UI thread. */
+export function getDialAngle(fraction: number): number {
+  'worklet';
+  return ((fraction - 0.5) * DIAL_SWEEP_DEG * Math.PI) / 180;
 }
 
 /** Relative to the centre of the dial. */

@@ -16,5 +16,5 @@ export function removeHiddenCoordinates(record: MeasurementRecord): MeasurementR
 /** Uses a decimal point in every language, which is the form that map applications accept. */
 export function formatCoordinates({ lat, lon, accuracyM }: Coordinates): string {
   const position = `${lat.toFixed(COORDINATE_FRACTION_DIGITS)}, ${lon.toFixed(COORDINATE_FRACTION_DIGITS)}`;
-  return accuracyM === null ? position : `${position} ±${Math.ceil(accuracyM)} m`;
+  return accuracyM === null ? position : `${position} ±${Math.ceil(accuracyM)}\u00A0m`;
 }

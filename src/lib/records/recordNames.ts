@@ -1,7 +1,7 @@
 import { buildFileName } from '@/lib/format/buildFileName';
 import type { Localizer } from '@/lib/format/localizer';
 import type { MeasurementRecord } from '@/types/record.types';
-import type { Target } from '@/types/target.types';
+import { TARGET_NAME_FIELDS, type Target } from '@/types/target.types';
 import { getWallClockTime } from './recordTime';
 
 /** Returns the id prefix that links an image to its record. */
@@ -15,7 +15,7 @@ export function buildImageFileName(
   target: Target | undefined,
   { t, formatDate }: Localizer,
 ): string {
-  const targetParts = target ? [target.building, target.floor, target.location, target.equipment] : [];
+  const targetParts = target ? TARGET_NAME_FIELDS.map((name) => target[name]) : [];
   const time = formatDate(getWallClockTime(record), 'yyyy-MM-dd_HHmmss');
   return buildFileName(
     [t(`tool.names.${record.kind}`), ...targetParts],

@@ -1,4 +1,4 @@
-import type { CellState, SignalPayload } from '@/types/signal.types';
+import type { CellState, CoverageGapReason, SignalPayload } from '@/types/signal.types';
 import { UNKNOWN_IDENTITY } from './normalizeCells';
 import { classifyRsrp } from './quality';
 import { buildTrend, computeTrendStatistics, type CellHistory } from './trend';
@@ -16,11 +16,14 @@ const NO_SERVICE_SAMPLE = {
   neighbors: [],
 };
 
+export function isCoverageGap(statusReason: CellState['statusReason']): statusReason is CoverageGapReason {
+  return statusReason === 'noServingCell' || statusReason === 'unsupportedRat';
+}
+
 /** Returns null when cellState says nothing about coverage, as in airplane mode or without a SIM. */
 export function buildSignalPayload(cellState: CellState, history: CellHistory): SignalPayload | null {
   const { sample, statusReason } = cellState;
-  const isCoverageGap = statusReason === 'noServingCell' || statusReason === 'unsupportedRat';
-  if (!sample && !isCoverageGap) return null;
+  if (!sample && !isCoverageGap(statusReason)) return null;
 
   const trend = buildTrend(history);
   return {
@@ -28,6 +31,6 @@ export function buildSignalPayload(cellState: CellState, history: CellHistory): 
     ...computeTrendStatistics(trend),
     trend,
     qualityBand: classifyRsrp(sample?.rsrp ?? null),
-    noServiceReason: isCoverageGap ? statusReason : null,
+    noServiceReason: isCoverageGap(statusReason) ? statusReason : null,
   };
 }

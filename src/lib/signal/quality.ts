@@ -3,13 +3,16 @@ import type { Tone } from '@/types/theme.types';
 
 export const RSRP_DIAL_RANGE_DBM = { min: -140, max: -44 };
 
+/** The lower limit of each band. Only the limit of poor belongs to the band below it. */
+export const QUALITY_LIMITS_DBM = { excellent: -80, good: -90, fair: -100, poor: -110 };
+
 /** A null rsrpDbm is no service. */
 export function classifyRsrp(rsrpDbm: number | null): SignalQuality {
   if (rsrpDbm === null) return 'noService';
-  if (rsrpDbm >= -80) return 'excellent';
-  if (rsrpDbm >= -90) return 'good';
-  if (rsrpDbm >= -100) return 'fair';
-  if (rsrpDbm > -110) return 'poor';
+  if (rsrpDbm >= QUALITY_LIMITS_DBM.excellent) return 'excellent';
+  if (rsrpDbm >= QUALITY_LIMITS_DBM.good) return 'good';
+  if (rsrpDbm >= QUALITY_LIMITS_DBM.fair) return 'fair';
+  if (rsrpDbm > QUALITY_LIMITS_DBM.poor) return 'poor';
   return 'veryPoor';
 }
 

@@ -1,23 +1,30 @@
 import { parseISO } from 'date-fns/parseISO';
 import { compact } from 'es-toolkit';
 import type { TFunction } from 'i18next';
-import { MISSING_VALUE, type Localizer } from '@/lib/format/localizer';
+import { getLocalizer, MISSING_VALUE, type Localizer } from '@/lib/format/localizer';
 import { joinParts } from '@/lib/format/text';
 import type { Headline } from '@/lib/kinds/kind.types';
 import { formatFloor } from '@/lib/targets/targetLabels';
+import type { MeasurementRecord } from '@/types/record.types';
+import { LANGUAGES } from '@/types/settings.types';
 import type { PointMeasurement, Survey, SurveyPoint } from '@/types/survey.types';
 import type { TargetName } from '@/types/target.types';
 import type { PointChange, SurveyComparison } from './compareSurveys';
-import type { Tally } from './surveyResult';
+import { getJudgedCell, isPassing, type Tally } from './surveyResult';
 
 /** Example: "Floor 2 · Point 8". */
 export function formatPointName({ building, floor, location, equipment }: TargetName, t: TFunction): string {
   return joinParts(formatFloor(floor, t), location, equipment) || building;
 }
 
-/** Returns the number that ends a name such as "Point 8", or else the point's own name. */
+/** Shortens a generated name such as "Point 8", in any language, to its number. Other names stay whole. */
 export function formatPointNumber({ location, equipment }: SurveyPoint): string {
-  return /\d+$/.exec(location)?.[0] ?? (location || equipment);
+  const name = joinParts(location, equipment);
+  const number = name.replace(/\D/g, '');
+  const isGenerated = LANGUAGES.some(
+    (language) => name === getLocalizer(language).t('surveys.pointName', { number }),
+  );
+  return isGenerated ? number : name;
 }
 
 export function formatRsrp(rsrpDbm: number | null, { t, formatNumber }: Localizer): string {
@@ -56,6 +63,25 @@ export function getVerdict(isPass: boolean, t: TFunction): Pick<Headline, 'label
   return isPass
     ? { label: t('surveys.pass'), tone: 'success' }
     : { label: t('surveys.fail'), tone: 'danger' };
+}
+
+/** Example: label "Fail", description "Before install · LTE anchor · -104 dBm". Null outside a survey. */
+export function describeSurveyOutcome(
+  record: MeasurementRecord,
+  survey: Survey | undefined,
+  localizer: Localizer,
+) {
+  if (!survey || record.kind !== 'signal') return null;
+  const { t } = localizer;
+  const { rsrp } = getJudgedCell(record.payload);
+  return {
+    ...getVerdict(isPassing(rsrp, survey.thresholdDbm), t),
+    description: joinParts(
+      survey.name,
+      record.payload.anchor && t('signal.anchor'),
+      formatRsrp(rsrp, localizer),
+    ),
+  };
 }
 
 export function formatChangeDb(changeDb: number | null, { formatSignedNumber }: Localizer): string {

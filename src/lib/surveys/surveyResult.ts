@@ -32,7 +32,7 @@ export function getJudgedCell<Cell, Anchor>(cell: Cell & { anchor: Anchor | null
 }
 
 /** summaries is sorted newest first, and so is the result. */
-export function filterSurveyRecords(summaries: readonly RecordSummary[], surveyId: string): SignalSummary[] {
+function filterSurveyRecords(summaries: readonly RecordSummary[], surveyId: string): SignalSummary[] {
   return summaries
     .filter((summary) => summary.kind === 'signal')
     .filter((summary) => summary.surveyId === surveyId);

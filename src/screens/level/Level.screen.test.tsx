@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { selectionAsync } from 'expo-haptics';
 import type { FakeDevice } from '@dev/createFakeDevice';
 import { buildGravityVector } from '@dev/signals/sensorSignals';
 import { openServices, readStoredRecords } from '@test/openServices';
 import { advanceTime, openTool, pressControl, renderTool, saveReading, typeText } from '@test/renderApp';
+
+jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
 
 async function holdTilt(device: FakeDevice, rollDeg: number, pitchDeg: number, durationMs: number) {
   device.simulation.getAcceleration = () => buildGravityVector(rollDeg, pitchDeg);
@@ -16,11 +19,19 @@ describe('auto-save', () => {
     expect(readStoredRecords(device)).toEqual([]);
   });
 
-  test('confirms with a toast', async () => {
+  test('does not fire before the steady time', async () => {
+    const device = await renderTool('Level', 'level-steady');
+    await pressControl('Auto-save', 'switch');
+    await advanceTime(1000);
+    expect(readStoredRecords(device)).toEqual([]);
+  });
+
+  test('confirms with a toast and a haptic tick', async () => {
     await renderTool('Level', 'level-steady');
     await pressControl('Auto-save', 'switch');
     await advanceTime(1500);
     expect(screen.getByText('Level record saved')).toBeOnTheScreen();
+    expect(selectionAsync).toHaveBeenCalledTimes(1);
   });
 
   test('fires again after the phone leaves the tolerance', async () => {

@@ -26,9 +26,11 @@ export function LevelScreen({ navigation }: ScreenProps<'level'>) {
   useEffect(() => meter.setSteadyRule({ zeroOffset, tolerance }), [meter, zeroOffset, tolerance]);
 
   const sensor = useSensor(useDevice().accelerometerSource, meter);
-  const tool = useTool(sensor.value, ({ rawTilt }) => ({
+  // The offset is part of the value, so that Hold freezes it too.
+  const liveValue = sensor.value && { ...sensor.value, zeroOffset };
+  const tool = useTool(liveValue, (value) => ({
     kind: 'level',
-    payload: buildLevelPayload(rawTilt, zeroOffset, tolerance),
+    payload: buildLevelPayload(value.rawTilt, value.zeroOffset, tolerance),
   }));
   useAutoSave(tool);
 

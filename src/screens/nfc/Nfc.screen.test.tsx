@@ -29,6 +29,13 @@ test('shows no average without a success', async () => {
   expect(screen.getByLabelText('Average time —')).toBeVisible();
 });
 
+test('a card that is detected but not read is a failed attempt', async () => {
+  await renderTool('NFC', 'nfc-unreadable-card');
+  await pressControl('Start test');
+  await advanceTime(1000);
+  expect(screen.getByText('Card detected but not read')).toBeVisible();
+});
+
 test('asks to remove the card between attempts', async () => {
   await renderTool('NFC', 'nfc-four-of-five');
   await pressControl('5×', 'radio');

@@ -14,13 +14,13 @@ import { useNfcTest } from './hooks/useNfcTest';
 
 export function NfcScreen() {
   const { t } = useLocalizer();
-  const test = useNfcTest();
-  const result = test.phase === 'finished' ? buildNfcPayload(test.mode, test.attempts) : null;
+  const nfcTest = useNfcTest();
+  const result = nfcTest.phase === 'finished' ? buildNfcPayload(nfcTest.mode, nfcTest.attempts) : null;
   const tool = useTool(result, (payload) => ({ kind: 'nfc', payload }));
 
-  if (test.sensor.value?.isEnabled === false) {
+  if (nfcTest.sensor.value?.isEnabled === false) {
     return (
-      <ToolLayout tool={tool} sensor={test.sensor} actions={null}>
+      <ToolLayout tool={tool} sensor={nfcTest.sensor} actions={null}>
         <StateMessage icon={Nfc} title={t('nfc.off.title')} message={t('nfc.off.message')}>
           <SystemSettingsButton page="nfc" />
         </StateMessage>
@@ -31,18 +31,18 @@ export function NfcScreen() {
   return (
     <ToolLayout
       tool={tool}
-      sensor={test.sensor}
-      actions={<NfcActions test={test} onSave={() => tool.openSaveSheet('save')} />}
+      sensor={nfcTest.sensor}
+      actions={<NfcActions nfcTest={nfcTest} onSave={() => tool.openSaveSheet('save')} />}
     >
       <SegmentedControl
         label={t('nfc.fields.mode')}
         options={NFC_MODES}
-        selectedOption={test.mode}
+        selectedOption={nfcTest.mode}
         getOptionLabel={(mode) => t(`nfc.modes.${mode}`)}
-        isDisabled={test.isRunning}
-        onSelect={test.selectMode}
+        isDisabled={nfcTest.isRunning}
+        onSelect={nfcTest.selectMode}
       />
-      {test.phase !== 'finished' && <NfcPrompt test={test} phase={test.phase} />}
+      {nfcTest.phase !== 'finished' && <NfcPrompt nfcTest={nfcTest} phase={nfcTest.phase} />}
       {result && <NfcReading payload={result} />}
     </ToolLayout>
   );

@@ -1,3 +1,4 @@
+import Footprints from 'lucide-react-native/icons/footprints';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -6,15 +7,17 @@ import { ReadingView } from '@/components/readings/ReadingView';
 import { TargetSelector } from '@/components/targets/TargetSelector';
 import { Button, IconButton } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
+import { IconBadge } from '@/components/ui/IconBadge';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { useFeedback } from '@/contexts/useFeedback';
 import { useLocalizer } from '@/contexts/useLocalizer';
 import { useServices } from '@/contexts/useServices';
-import { useRecordSummary } from '@/contexts/useStoredData';
+import { useRecordSummary, useSurvey } from '@/contexts/useStoredData';
 import { ScrollBody } from '@/layouts/ScrollBody';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { formatRecordDateTime } from '@/lib/records/recordTime';
+import { describeSurveyOutcome } from '@/lib/surveys/surveyLabels';
 import type { ScreenProps } from '@/types/navigation.types';
 import type { RecordAnnotations } from '@/types/record.types';
 import { DeleteRecordsDialog } from './components/DeleteRecordsDialog';
@@ -32,7 +35,10 @@ export function RecordDetailScreen({ navigation, route }: ScreenProps<'recordDet
   const record = useMemo(() => summary && records.loadRecord(summary.id), [records, summary]);
   const [overlay, setOverlay] = useState<'note' | 'delete' | null>(null);
   const [isSharing, startSharing] = useTransition();
+  const survey = useSurvey(summary?.surveyId ?? null);
   if (!summary) return null;
+
+  const surveyOutcome = record && describeSurveyOutcome(record, survey, localizer);
 
   const closeOverlay = () => setOverlay(null);
   const updateRecord = (changes: Partial<RecordAnnotations>) =>
@@ -72,6 +78,13 @@ export function RecordDetailScreen({ navigation, route }: ScreenProps<'recordDet
             hasChevron
             onPress={() => setOverlay('note')}
           />
+          {surveyOutcome && (
+            <Row
+              leading={<IconBadge icon={Footprints} tone={surveyOutcome.tone} />}
+              title={surveyOutcome.label}
+              subtitle={surveyOutcome.description}
+            />
+          )}
         </ListCard>
         {record ? (
           <>

@@ -1,7 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import { Uniwind } from 'uniwind';
 import { buildRecord, buildTarget } from '@dev/data/builders';
 import { buildSelectedFile, getLastSharedFile, readStoredRecords } from '@test/openServices';
-import { getControl, pressControl, renderApp, renderAppWithData, restartApp } from '@test/renderApp';
+import {
+  getControl,
+  openTool,
+  pressControl,
+  renderApp,
+  renderAppWithData,
+  restartApp,
+  typeText,
+} from '@test/renderApp';
 
 const record = buildRecord();
 
@@ -21,6 +30,21 @@ test('a selected language applies at once', async () => {
   await pressControl('Language');
   await pressControl('日本語', 'radio');
   expect(screen.getByText('気圧の単位')).toBeVisible();
+});
+
+test('a selected appearance applies at once', async () => {
+  await openSettings();
+  await pressControl('Appearance');
+  await pressControl('Dark', 'radio');
+  expect(Uniwind.currentTheme).toBe('dark');
+});
+
+test('the steady time applies in Level', async () => {
+  await openSettings();
+  await typeText('Steady time', '3,5');
+  await pressControl('Home', 'tab');
+  await openTool('Level');
+  expect(screen.getByText('After 3.5 s within tolerance')).toBeVisible();
 });
 
 test('a setting survives a restart', async () => {

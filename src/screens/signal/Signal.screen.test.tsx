@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildLteCell, buildSnapshot } from '@dev/signals/cellSnapshots';
+import { buildLteCell, buildNrCell, buildSnapshot } from '@dev/signals/cellSnapshots';
 import { readStoredRecords } from '@test/openServices';
 import { advanceTime, pressControl, renderTool } from '@test/renderApp';
 
@@ -60,6 +60,11 @@ test.each([
 ] as const)('shows %s', async (_description, scenario, expectedLabel) => {
   await renderTool('Signal', scenario);
   expect(screen.getByLabelText(expectedLabel)).toBeVisible();
+});
+
+test('shows the true value below the range of the dial', async () => {
+  await renderTool('Signal', { getCellSnapshot: () => buildSnapshot([buildNrCell({ rsrp: -150 })]) });
+  expect(screen.getByLabelText('Signal dial: -150 dBm, Very Poor')).toBeVisible();
 });
 
 test('shows the age of a measurement older than 10 s', async () => {

@@ -6,7 +6,7 @@ test('shows clipping', async () => {
   expect(screen.getByText(/^The microphone overloaded/)).toBeVisible();
 });
 
-test('Reset forgets the earlier maximum', async () => {
+test('Reset clears the earlier maximum', async () => {
   const device = await renderTool('Sound', { getSoundLevelDb: () => 90 });
   device.simulation.getSoundLevelDb = () => 60;
   await pressControl('Reset');

@@ -57,7 +57,8 @@ export function AddPointsScreen({ navigation, route }: ScreenProps<'addPoints'>)
     )
       return;
     disableGuard();
-    if (route.params.isForNewSurvey) navigation.replace('surveyForm', { building: request.building });
+    if (route.params.isForNewSurvey)
+      navigation.replace('surveyForm', { building: request.building, includesAllPoints: true });
     else navigation.goBack();
   });
 

@@ -38,15 +38,16 @@ export function SurveyFormScreen({ navigation, route }: ScreenProps<'surveyForm'
     [allTargets, route.params.building],
   );
   const building = targets[0]?.building ?? route.params.building;
-  const defaults = getSurveyDefaults(
-    targets.map(({ id }) => id),
-    filterByBuilding(useSurveys(), building),
-    t,
-  );
+  const allTargetIds = targets.map(({ id }) => id);
+  const defaults = getSurveyDefaults(allTargetIds, filterByBuilding(useSurveys(), building), t);
 
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createSurveyFormSchema(localizer)),
-    defaultValues: { ...defaults, thresholdDbm: String(defaults.thresholdDbm) },
+    defaultValues: {
+      name: defaults.name,
+      thresholdDbm: String(defaults.thresholdDbm),
+      targetIds: route.params.includesAllPoints ? allTargetIds : defaults.targetIds,
+    },
   });
   const points = useController({ control, name: 'targetIds' });
   const [isSelectingPoints, setIsSelectingPoints] = useState(false);

@@ -78,7 +78,7 @@ test('on 5G NSA, judges the LTE anchor and says so', async () => {
 test("shows the point's value in the previous survey", async () => {
   await renderApp('demo-open-survey');
   await pressControl('Continue survey');
-  expect(screen.getByText('Before install: -104 dBm')).toBeVisible();
+  expect(screen.getByText('-104 dBm')).toBeVisible();
 });
 
 test('jumps to any point', async () => {

@@ -1,20 +1,22 @@
 import Flag from 'lucide-react-native/icons/flag';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import { useMemo } from 'react';
+import { useState } from 'react';
+import { useStore } from 'zustand';
 import { Button, IconButton } from '@/components/ui/Button';
 import { useFeedback } from '@/contexts/useFeedback';
 import { useLocalizer } from '@/contexts/useLocalizer';
 import { useServices } from '@/contexts/useServices';
-import { useRecordSummaries } from '@/contexts/useStoredData';
 import { useSurveyResult } from '@/contexts/useSurveyResult';
 import { ScrollBody } from '@/layouts/ScrollBody';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { CellStateMessage } from '@/layouts/tool/CellStateMessage';
 import { findCurrentPoint } from '@/lib/surveys/surveyOrder';
-import { filterSurveyRecords } from '@/lib/surveys/surveyResult';
+import { getJudgedCell, isPassing } from '@/lib/surveys/surveyResult';
+import { freezeReading } from '@/services/freezeReading';
 import type { ScreenProps } from '@/types/navigation.types';
 import { CurrentPointCard } from './components/CurrentPointCard';
+import { FinishSurveyDialog } from './components/FinishSurveyDialog';
 import { PointReading } from './components/PointReading';
 import { SavePointButton } from './components/SavePointButton';
 import { UndoButton } from './components/UndoButton';
@@ -24,25 +26,23 @@ import { usePointMeasurement } from './hooks/usePointMeasurement';
 export function SurveyMeasurementScreen({ navigation, route }: ScreenProps<'surveyMeasurement'>) {
   const { surveyId } = route.params;
   const { t, formatNumber } = useLocalizer();
-  const { surveys } = useServices();
+  const { surveys, records } = useServices();
   const { tryAction } = useFeedback();
   const result = useSurveyResult(surveyId);
-  const summaries = useRecordSummaries();
-  const lastRecord = useMemo(() => filterSurveyRecords(summaries, surveyId)[0], [summaries, surveyId]);
+  const lastRecord = useStore(records.store, () => surveys.findLastRecord(surveyId));
+  const [isFinishing, setIsFinishing] = useState(false);
   const { sensor, payload, readiness } = usePointMeasurement(lastRecord?.takenAt);
   if (!result) return null;
 
   const { survey } = result;
   const point = findCurrentPoint(result);
+  const isPass = payload && isPassing(getJudgedCell(payload).rsrp, survey.thresholdDbm);
   const openResult = () => navigation.replace('surveyResult', { surveyId });
 
   function savePoint() {
-    if (point && payload)
-      tryAction(() => surveys.savePoint(surveyId, point.targetId, payload), t('save.saved'));
-  }
-
-  function finishSurvey() {
-    if (tryAction(() => surveys.finishSurvey(surveyId))) openResult();
+    if (!point || !payload) return;
+    const reading = freezeReading({ kind: 'signal', payload });
+    tryAction(() => surveys.savePoint(surveyId, point.targetId, reading), t('save.saved'));
   }
 
   const actions = point ? (
@@ -57,7 +57,7 @@ export function SurveyMeasurementScreen({ navigation, route }: ScreenProps<'surv
       <SavePointButton readiness={readiness} onPress={savePoint} />
     </>
   ) : (
-    <Button label={t('surveys.finish.action')} icon={Flag} onPress={finishSurvey} />
+    <Button label={t('surveys.finish.action')} icon={Flag} onPress={() => setIsFinishing(true)} />
   );
 
   return (
@@ -75,7 +75,7 @@ export function SurveyMeasurementScreen({ navigation, route }: ScreenProps<'surv
       <ScrollBody>
         {point ? (
           <>
-            <CurrentPointCard result={result} point={point} />
+            <CurrentPointCard result={result} point={point} isPass={isPass} />
             {payload ? (
               <PointReading survey={survey} targetId={point.targetId} payload={payload} />
             ) : (
@@ -86,6 +86,13 @@ export function SurveyMeasurementScreen({ navigation, route }: ScreenProps<'surv
           <WalkEndMessage result={result} />
         )}
       </ScrollBody>
+      {isFinishing && (
+        <FinishSurveyDialog
+          surveyId={surveyId}
+          onFinished={openResult}
+          onClose={() => setIsFinishing(false)}
+        />
+      )}
     </StackLayout>
   );
 }

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
 import { TargetFormFields } from '@/components/targets/TargetFormFields';
 import { useTargetForm } from '@/components/targets/useTargetForm';
 import { Button } from '@/components/ui/Button';
@@ -21,23 +22,29 @@ export function TargetFormScreen({ navigation, route }: ScreenProps<'targetForm'
   const editedTarget = useTarget(route.params.targetId);
   const form = useTargetForm(editedTarget ?? {});
   const { discardDialog, disableGuard } = useDiscardGuard(form.isDirty);
-  const isDuplicate = form.duplicate !== undefined;
+  const isDuplicate = form.isDirty && form.duplicate !== undefined;
 
-  function storeTarget(fields: TargetFields): boolean {
-    return tryAction(() => {
-      if (editedTarget) targets.updateTarget(editedTarget, fields);
-      else targets.addTarget(fields);
-    }, t('targets.form.saved'));
+  const [hasAddedTarget, setHasAddedTarget] = useState(false);
+  // After "Save and add another", the untouched building and floor are not a further target.
+  const isUntouchedRepeat = hasAddedTarget && !form.isDirty;
+
+  function storeAndLeave(fields: TargetFields) {
+    if (editedTarget) targets.updateTarget(editedTarget, fields);
+    const target = editedTarget ?? targets.addTarget(fields);
+    disableGuard();
+    if (editedTarget || hasAddedTarget) navigation.goBack();
+    else navigation.replace('targetDetail', { targetId: target.id });
   }
 
   const saveAndClose = form.handleSubmit((fields) => {
-    if (!storeTarget(fields)) return;
-    disableGuard();
-    navigation.goBack();
+    if (isUntouchedRepeat) navigation.goBack();
+    else tryAction(() => storeAndLeave(fields), t('targets.form.saved'));
   });
 
   const saveAndAddAnother = form.handleSubmit((fields) => {
-    if (storeTarget(fields)) form.resetFields({ building: fields.building, floor: fields.floor });
+    if (!tryAction(() => targets.addTarget(fields), t('targets.form.saved'))) return;
+    form.resetFields({ building: fields.building, floor: fields.floor });
+    setHasAddedTarget(true);
   });
 
   const actions = (
@@ -47,12 +54,12 @@ export function TargetFormScreen({ navigation, route }: ScreenProps<'targetForm'
         <Button
           label={t('targets.form.saveAndAddAnother')}
           variant="secondary"
-          isDisabled={isDuplicate}
+          isDisabled={isDuplicate || isUntouchedRepeat}
           onPress={() => void saveAndAddAnother()}
         />
       )}
       <Button
-        label={t('common.save')}
+        label={t(isUntouchedRepeat ? 'common.done' : 'common.save')}
         icon={Check}
         isDisabled={isDuplicate}
         onPress={() => void saveAndClose()}

@@ -64,6 +64,15 @@ describe('the form', () => {
     );
   });
 
+  test('finishing after "Save and add another" adds no empty target', async () => {
+    const device = await openForm();
+    await typeText('Building', 'East Depot');
+    await typeText('Location', 'Lobby');
+    await pressControl('Save and add another');
+    await pressControl('Done');
+    expect(openServices(device).targets.store.getState()).toHaveLength(2);
+  });
+
   test('points out a duplicate that differs only in case and spaces', async () => {
     await openForm();
     await typeText('Building', 'harbour tower ');

@@ -1,6 +1,6 @@
 import JSZip from 'jszip';
 import { AppError } from '@/lib/errors/AppError';
-import { MAX_IMPORT_BYTES, RECORDS_FILE_NAME } from '@/lib/export/recordsFile';
+import { hasFormatName, MAX_IMPORT_BYTES, RECORDS_FILE_NAME } from '@/lib/export/recordsFile';
 import type { SelectedFile } from '@/types/export.types';
 
 declare module 'jszip' {
@@ -18,7 +18,7 @@ export async function readRecordsFile(file: SelectedFile): Promise<string> {
   try {
     const bytes = await file.readBytes();
     const isZip = String.fromCharCode(...bytes.subarray(0, 2)) === ZIP_SIGNATURE;
-    const chunks = isZip ? await inflateEntry(await findRecordsEntry(bytes)) : [bytes];
+    const chunks = isZip ? await unpackRecordsFile(bytes) : [bytes];
     return decodeText(chunks);
   } catch (cause) {
     throw cause instanceof AppError
@@ -32,18 +32,22 @@ function decodeText(chunks: Uint8Array[]): string {
   try {
     return chunks.map((chunk) => decoder.decode(chunk, { stream: true })).join('');
   } catch (cause) {
-    throw new AppError('importForeign', 'The file is not UTF-8 text', { cause });
+    const code = hasFormatName(new TextDecoder().decode(chunks[0])) ? 'importDamaged' : 'importForeign';
+    throw new AppError(code, 'The file is not UTF-8 text', { cause });
   }
 }
 
-async function findRecordsEntry(zipBytes: Uint8Array): Promise<JSZip.JSZipObject> {
+async function unpackRecordsFile(zipBytes: Uint8Array): Promise<Uint8Array[]> {
   const zip = await JSZip.loadAsync(zipBytes);
   const [entry, otherEntry] = zip.filter(
     (path) => path.split(/[/\\]/).at(-1)?.toLowerCase() === RECORDS_FILE_NAME,
   );
   if (!entry) throw new AppError('importForeign', `The ZIP has no ${RECORDS_FILE_NAME}`);
   if (otherEntry) throw new AppError('importAmbiguous', `The ZIP has more than one ${RECORDS_FILE_NAME}`);
-  return entry;
+  const chunks = await inflateEntry(entry);
+  // jszip verifies checksums only while loading and without a size limit, so this follows the limited inflation.
+  await JSZip.loadAsync(zipBytes, { checkCRC32: true });
+  return chunks;
 }
 
 /** A small ZIP can inflate to any size, so the limit is checked while inflating. */

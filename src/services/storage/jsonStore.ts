@@ -22,6 +22,10 @@ export function openJsonStore(keyValueStore: KeyValueStore) {
   const unreadableKeys = new Set<string>();
   const unreadableCountStore = createStore(() => 0);
 
+  function clearUnreadableKey(key: string) {
+    if (unreadableKeys.delete(key)) unreadableCountStore.setState(unreadableKeys.size);
+  }
+
   return {
     /** The keys at the time of opening. Listing copies every key, so it is done once. */
     initialKeys: keyValueStore.listKeys(),
@@ -51,9 +55,13 @@ export function openJsonStore(keyValueStore: KeyValueStore) {
         hasVersionKey = true;
       }
       keyValueStore.setString(key, JSON.stringify(value));
+      clearUnreadableKey(key);
     },
 
-    deleteValue: (key: string) => keyValueStore.deleteKey(key),
+    deleteValue: (key: string) => {
+      keyValueStore.deleteKey(key);
+      clearUnreadableKey(key);
+    },
 
     deleteAllValues: () => {
       keyValueStore.deleteStore();

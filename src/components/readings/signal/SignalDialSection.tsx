@@ -3,7 +3,7 @@ import { Footnote, Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { StatisticRow } from '@/components/ui/StatisticRow';
 import { useLocalizer } from '@/contexts/useLocalizer';
-import { classifyRsrp, getQualityTone, RSRP_DIAL_RANGE_DBM } from '@/lib/signal/quality';
+import { classifyRsrp, getQualityTone, QUALITY_LIMITS_DBM, RSRP_DIAL_RANGE_DBM } from '@/lib/signal/quality';
 import type { CoverageGapReason, SignalPayload } from '@/types/signal.types';
 import { ReadingSection } from '../ReadingSection';
 
@@ -11,11 +11,11 @@ import { ReadingSection } from '../ReadingSection';
 const STALE_AGE_MS = 10_000;
 
 const QUALITY_ZONES: DialZone[] = [
-  { min: -140, max: -110, tone: 'veryPoor' },
-  { min: -110, max: -100, tone: 'poor' },
-  { min: -100, max: -90, tone: 'fair' },
-  { min: -90, max: -80, tone: 'good' },
-  { min: -80, max: -44, tone: 'excellent' },
+  { min: RSRP_DIAL_RANGE_DBM.min, max: QUALITY_LIMITS_DBM.poor, tone: 'veryPoor' },
+  { min: QUALITY_LIMITS_DBM.poor, max: QUALITY_LIMITS_DBM.fair, tone: 'poor' },
+  { min: QUALITY_LIMITS_DBM.fair, max: QUALITY_LIMITS_DBM.good, tone: 'fair' },
+  { min: QUALITY_LIMITS_DBM.good, max: QUALITY_LIMITS_DBM.excellent, tone: 'good' },
+  { min: QUALITY_LIMITS_DBM.excellent, max: RSRP_DIAL_RANGE_DBM.max, tone: 'excellent' },
 ];
 const TICKS = [RSRP_DIAL_RANGE_DBM.min, ...QUALITY_ZONES.map((zone) => zone.max)];
 

@@ -5,7 +5,8 @@ import { SignalDialSection } from './SignalDialSection';
 import { TrendSection } from './TrendSection';
 
 export function SignalReading({ payload, sections = ALL_SECTIONS }: ReadingProps<'signal'>) {
-  const hasService = payload.rsrp !== null;
+  const { rsrp } = payload;
+  const hasService = rsrp !== null;
   const hasTrend = payload.avg !== null;
   return (
     <>
@@ -14,8 +15,8 @@ export function SignalReading({ payload, sections = ALL_SECTIONS }: ReadingProps
         <>
           {hasService && <CellSection payload={payload} />}
           {hasTrend && sections.chart && <TrendSection payload={payload} />}
-          {payload.rsrp !== null && sections.neighbors && (
-            <NeighborSection neighbors={payload.neighbors} servingRsrp={payload.rsrp} />
+          {hasService && sections.neighbors && (
+            <NeighborSection neighbors={payload.neighbors} servingRsrp={rsrp} />
           )}
         </>
       )}

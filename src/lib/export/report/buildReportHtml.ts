@@ -13,7 +13,7 @@ export function buildReportHtml(report: Report, recordBlocks: Map<string, Markup
   const { localizer } = report;
   const { t } = localizer;
   const sections = buildTargetSections(report);
-  const targetTable = renderTargetTable(sections, localizer);
+  const targetTable = renderTargetTable(sections, report);
   const fitsOnCover = sections.length <= MAX_COVER_TARGET_COUNT;
 
   return buildMarkup`<!DOCTYPE html>

@@ -1,29 +1,37 @@
 import { minBy } from 'es-toolkit';
-import { MISSING_VALUE, type Localizer } from '@/lib/format/localizer';
+import { MISSING_VALUE } from '@/lib/format/localizer';
 import { joinParts } from '@/lib/format/text';
 import { formatDayRange } from '@/lib/records/days';
 import { summarizeDays } from '@/lib/records/recordTotals';
-import { formatRsrp } from '@/lib/surveys/surveyLabels';
+import { formatRsrp, listSurveyNotes } from '@/lib/surveys/surveyLabels';
+import { getJudgedCell, listMeasurements, type SurveyResult } from '@/lib/surveys/surveyResult';
 import { listBuildings } from '@/lib/targets/groupTargets';
 import type { MeasurementRecord } from '@/types/record.types';
-import type { SignalPayload } from '@/types/signal.types';
 import { buildMarkup, type Markup } from './markup';
 import type { Report, TargetSection } from './report.types';
-import { renderFields, renderQualityBar, renderRsrp, renderStatistics, renderTable } from './reportParts';
+import {
+  renderFields,
+  renderNotes,
+  renderQualityBar,
+  renderRsrp,
+  renderStatistics,
+  renderTable,
+} from './reportParts';
 
 /** The most rows that fit below the cover's summary. A longer table gets its own pages. */
 export const MAX_COVER_TARGET_COUNT = 10;
 
 /** targetTable is false when the table does not fit on the cover. */
 export function renderCover(
-  { records, targets, customer, preparedBy, localizer }: Report,
+  { records, targets, customer, preparedBy, surveyResults, localizer }: Report,
   targetTable: Markup | false,
 ): Markup {
   const { t, formatNumber } = localizer;
   const { dayRange } = summarizeDays(records);
-  const signals = listSignalPayloads(records);
+  const signals = listSignalCells(records, surveyResults);
+  const notes = listSurveyNotes(listMeasurements(surveyResults.flatMap(({ points }) => points)), t);
   const weakestSignal = minBy(signals, ({ rsrp }) => rsrp ?? -Infinity);
-  const parties = [
+  const coverFields = [
     { label: t('export.customer'), value: customer },
     { label: t('export.preparedBy'), value: preparedBy },
   ].filter(({ value }) => value !== '');
@@ -44,15 +52,16 @@ export function renderCover(
       <h1>${t('export.report.title')}</h1>
       <p class="lead">${listBuildings(targets).join(', ')}</p>
       <p class="lead">${dayRange && formatDayRange(dayRange, localizer)}</p>
-      ${parties.length > 0 && renderFields(parties)}
+      ${coverFields.length > 0 && renderFields(coverFields)}
       ${statistics}
       ${signals.length > 0 && buildMarkup`<h3>${t('export.report.signalQuality')}</h3>${renderQualityBar(signals, t)}`}
+      ${renderNotes(notes)}
       ${targetTable}
       <p class="disclaimer">${t('export.report.measuredWithPhone')} ${t('common.referenceNotice')}</p>
     </div>`;
 }
 
-export function renderTargetTable(sections: TargetSection[], localizer: Localizer): Markup {
+export function renderTargetTable(sections: TargetSection[], { surveyResults, localizer }: Report): Markup {
   const { t, formatNumber } = localizer;
   const headers = [
     t('targets.fields.building'),
@@ -62,7 +71,7 @@ export function renderTargetTable(sections: TargetSection[], localizer: Localize
     t('export.report.latestRsrp'),
   ];
   const rows = sections.map(({ target, records }) => {
-    const latestSignal = listSignalPayloads(records).at(-1);
+    const latestSignal = listSignalCells(records, surveyResults).at(-1);
     return [
       target?.building ?? t('common.unassigned'),
       target?.floor,
@@ -74,6 +83,11 @@ export function renderTargetTable(sections: TargetSection[], localizer: Localize
   return buildMarkup`<h3>${t('common.tabs.targets')}</h3>${renderTable(headers, rows)}`;
 }
 
-function listSignalPayloads(records: MeasurementRecord[]): SignalPayload[] {
-  return records.filter((record) => record.kind === 'signal').map((record) => record.payload);
+/** A survey report summarizes the cells that its surveys judge, so that the cover agrees with their results. */
+function listSignalCells(
+  records: MeasurementRecord[],
+  surveyResults: SurveyResult[],
+): { rsrp: number | null }[] {
+  const payloads = records.filter((record) => record.kind === 'signal').map((record) => record.payload);
+  return surveyResults.length > 0 ? payloads.map((payload) => getJudgedCell(payload)) : payloads;
 }

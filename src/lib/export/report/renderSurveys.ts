@@ -21,7 +21,7 @@ import { groupByFloor } from '@/lib/targets/groupTargets';
 import { formatFloorHeading } from '@/lib/targets/targetLabels';
 import type { SurveyPoint } from '@/types/survey.types';
 import { buildMarkup, type Markup } from './markup';
-import { renderQualityBar, renderRsrp, renderStatistics, renderTable } from './reportParts';
+import { renderNotes, renderQualityBar, renderRsrp, renderStatistics, renderTable } from './reportParts';
 
 /** The comparison, when there are two results, and then each survey. */
 export function renderSurveys(results: SurveyResult[], localizer: Localizer): Markup {
@@ -110,8 +110,4 @@ function renderPoint(point: SurveyPoint, thresholdDbm: number, { formatNumber }:
     <div class="${classifyRsrp(rsrp)} ${isFailure && 'failure'}">
       <span>${formatPointNumber(point)} ${isFailure && '×'}</span><b>${formatNumber(rsrp)}</b>
     </div>`;
-}
-
-function renderNotes(notes: (string | null)[]): Markup {
-  return buildMarkup`${notes.map((note) => note !== null && buildMarkup`<p class="muted">${note}</p>`)}`;
 }

@@ -16,6 +16,10 @@ export function renderFields(fields: FormattedField[]): Markup {
   return buildMarkup`<dl>${fields.map(({ label, value }) => buildMarkup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>`;
 }
 
+export function renderNotes(notes: (string | null)[]): Markup {
+  return buildMarkup`${notes.map((note) => note !== null && buildMarkup`<p class="muted">${note}</p>`)}`;
+}
+
 export function renderTable(headers: string[], rows: MarkupValue[][]): Markup {
   const headerCells = headers.map((header) => buildMarkup`<th>${header}</th>`);
   const bodyRows = rows.map(

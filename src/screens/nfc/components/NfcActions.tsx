@@ -6,18 +6,23 @@ import { Button } from '@/components/ui/Button';
 import { useLocalizer } from '@/contexts/useLocalizer';
 import type { NfcTest } from '../hooks/useNfcTest';
 
-export function NfcActions({ test, onSave }: { test: NfcTest; onSave: () => void }) {
+export function NfcActions({ nfcTest, onSave }: { nfcTest: NfcTest; onSave: () => void }) {
   const { t } = useLocalizer();
 
-  if (test.isRunning)
-    return <Button label={t('common.cancel')} icon={X} variant="secondary" onPress={test.cancelRun} />;
-  if (test.phase !== 'finished')
+  if (nfcTest.isRunning)
+    return <Button label={t('common.cancel')} icon={X} variant="secondary" onPress={nfcTest.cancelRun} />;
+  if (nfcTest.phase !== 'finished')
     return (
-      <Button label={t('nfc.start')} icon={Play} isDisabled={!test.sensor.value} onPress={test.startRun} />
+      <Button
+        label={t('nfc.start')}
+        icon={Play}
+        isDisabled={!nfcTest.sensor.value}
+        onPress={nfcTest.startRun}
+      />
     );
   return (
     <>
-      <Button label={t('nfc.runAgain')} icon={RotateCcw} variant="secondary" onPress={test.startRun} />
+      <Button label={t('nfc.runAgain')} icon={RotateCcw} variant="secondary" onPress={nfcTest.startRun} />
       <Button label={t('common.save')} icon={Check} onPress={onSave} />
     </>
   );

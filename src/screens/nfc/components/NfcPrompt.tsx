@@ -24,10 +24,10 @@ const PHASE_STYLES = {
 
 /** What to do next, with the attempts so far. */
 export function NfcPrompt({
-  test: { mode, attempts, remainingSec },
+  nfcTest: { mode, attempts, remainingSec },
   phase,
 }: {
-  test: NfcTest;
+  nfcTest: NfcTest;
   phase: keyof typeof PHASE_STYLES;
 }) {
   const { t, formatNumber } = useLocalizer();

@@ -1,23 +1,29 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Pill';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/contexts/useLocalizer';
-import { formatPointName, formatRsrp } from '@/lib/surveys/surveyLabels';
+import { formatPointName, formatRsrp, getVerdict } from '@/lib/surveys/surveyLabels';
 import { findNextPoint } from '@/lib/surveys/surveyOrder';
 import type { SurveyResult } from '@/lib/surveys/surveyResult';
 import type { SurveyPoint } from '@/types/survey.types';
 import { GoToPointButton } from './GoToPointButton';
 
+interface CurrentPointCardProps {
+  result: SurveyResult;
+  point: SurveyPoint;
+  /** Of the live reading. Null while there is none. */
+  isPass: boolean | null;
+}
+
 /** Memoized, because its screen renders with every sample. */
 export const CurrentPointCard = memo(function CurrentPointCard({
   result,
   point,
-}: {
-  result: SurveyResult;
-  point: SurveyPoint;
-}) {
+  isPass,
+}: CurrentPointCardProps) {
   const { points, tally } = result;
   const localizer = useLocalizer();
   const { t } = localizer;
@@ -32,9 +38,12 @@ export const CurrentPointCard = memo(function CurrentPointCard({
         <GoToPointButton label={t('surveys.walk.change')} result={result} />
       </View>
       <View className="gap-2">
-        <Text variant="title" role="heading" aria-live="polite">
-          {formatPointName(point, t)}
-        </Text>
+        <View className="min-h-8 flex-row items-center gap-2">
+          <Text variant="title" role="heading" aria-live="polite" className="flex-1">
+            {formatPointName(point, t)}
+          </Text>
+          {isPass !== null && <Pill {...getVerdict(isPass, t)} />}
+        </View>
         <ProgressBar fraction={tally.measuredCount / points.length} />
         <Text variant="caption" tone="muted">
           {nextPoint

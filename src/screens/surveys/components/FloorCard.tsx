@@ -1,11 +1,12 @@
 import { clsx } from 'clsx';
 import X from 'lucide-react-native/icons/x';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { CardHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { TONE_STYLES } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/Touchable';
 import { useTextSpace } from '@/components/ui/useTextSpace';
 import { useLocalizer } from '@/contexts/useLocalizer';
 import { joinParts } from '@/lib/format/text';
@@ -28,7 +29,7 @@ interface FloorCardProps {
   floor: string;
   points: SurveyPoint[];
   thresholdDbm: number;
-  /** Returns undefined for a point that leads nowhere. */
+  /** Returns undefined for a point that has no action. */
   getPointAction: (point: SurveyPoint) => (() => void) | undefined;
 }
 
@@ -72,19 +73,19 @@ function PointCell({
     : t('surveys.notMeasured');
 
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={`${formatPointName(point, t)}: ${outcome}`}
       disabled={!onPress}
       onPress={onPress}
       className={clsx(
-        'min-h-13 items-center justify-center rounded-xl border px-0.5 active:opacity-70',
+        'min-h-13 grow items-center justify-center rounded-xl border px-0.5 active:opacity-70',
         TONE_STYLES[tone].tint,
         isFailure ? 'border-very-poor' : 'border-transparent',
       )}
     >
       <View className="max-w-full flex-row items-center gap-0.5">
-        <Text variant="axis" tone="muted" numberOfLines={1} className="shrink">
+        <Text variant="axis" tone="muted" numberOfLines={4} className="shrink text-center">
           {formatPointNumber(point)}
         </Text>
         {isFailure && <Icon icon={X} tone="danger" size={13} />}
@@ -92,6 +93,6 @@ function PointCell({
       <Text variant="label" tone={tone} className="tabular-nums">
         {measurement ? formatNumber(measurement.rsrp) : '·'}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }

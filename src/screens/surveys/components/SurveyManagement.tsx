@@ -11,6 +11,7 @@ import { useLocalizer } from '@/contexts/useLocalizer';
 import { useServices } from '@/contexts/useServices';
 import type { Survey } from '@/types/survey.types';
 import { RenameSurveySheet } from '../RenameSurvey.sheet';
+import { FinishSurveyDialog } from './FinishSurveyDialog';
 
 /** Rename, finish and delete. */
 export function SurveyManagement({ survey }: { survey: Survey }) {
@@ -20,11 +21,6 @@ export function SurveyManagement({ survey }: { survey: Survey }) {
   const { tryAction } = useFeedback();
   const [overlay, setOverlay] = useState<'rename' | 'finish' | 'delete' | null>(null);
   const closeOverlay = () => setOverlay(null);
-
-  function finishSurvey() {
-    closeOverlay();
-    tryAction(() => surveys.finishSurvey(survey.id));
-  }
 
   function deleteSurvey() {
     closeOverlay();
@@ -46,14 +42,7 @@ export function SurveyManagement({ survey }: { survey: Survey }) {
         />
       </ListCard>
       {overlay === 'rename' && <RenameSurveySheet survey={survey} onClose={closeOverlay} />}
-      {overlay === 'finish' && (
-        <Dialog
-          title={t('surveys.finish.action')}
-          message={t('surveys.finish.message')}
-          actions={[{ label: t('surveys.finish.confirm'), onPress: finishSurvey }]}
-          onCancel={closeOverlay}
-        />
-      )}
+      {overlay === 'finish' && <FinishSurveyDialog surveyId={survey.id} onClose={closeOverlay} />}
       {overlay === 'delete' && (
         <Dialog
           title={t('common.deleteQuestion', { name: survey.name })}

@@ -6,7 +6,7 @@ import { useFeedback } from '@/contexts/useFeedback';
 import { useLocalizer } from '@/contexts/useLocalizer';
 import { useServices } from '@/contexts/useServices';
 import { useTarget } from '@/contexts/useStoredData';
-import { formatTargetPath } from '@/lib/targets/targetLabels';
+import { formatPointName } from '@/lib/surveys/surveyLabels';
 import type { RecordSummary } from '@/types/record.types';
 
 /** Undoing deletes a record, so it asks first. */
@@ -28,7 +28,9 @@ export function UndoButton({ surveyId, lastRecord }: { surveyId: string; lastRec
       {isConfirming && (
         <Dialog
           title={t('surveys.undo.title')}
-          message={t('surveys.undo.message', { name: formatTargetPath(target, t) })}
+          message={t('surveys.undo.message', {
+            name: target ? formatPointName(target, t) : t('common.unassigned'),
+          })}
           actions={[{ label: t('surveys.undo.confirm'), variant: 'danger', onPress: undoSave }]}
           onCancel={() => setIsConfirming(false)}
         />

@@ -22,7 +22,7 @@ export function WalkEndMessage({ result }: { result: SurveyResult }) {
       icon={skippedPoint ? Flag : CircleCheck}
       tone={skippedPoint ? 'accent' : 'success'}
       title={t(skippedPoint ? 'surveys.walk.endOfRoute' : 'surveys.walk.allMeasured')}
-      message={`${describeTally(tally, t)}\n\n${t('surveys.finish.message')}`}
+      message={describeTally(tally, t)}
     >
       {skippedPoint && (
         <Button

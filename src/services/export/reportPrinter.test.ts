@@ -4,7 +4,8 @@ import { getPageLayout } from '@/lib/export/report/getPageLayout';
 import type { Dataset } from '@/types/export.types';
 import { buildRecord, buildSurvey, buildTarget } from '@dev/data/builders';
 import { buildDemoSite } from '@dev/data/demoSite';
-import { buildLteReading } from '@dev/data/sampleReadings';
+import { buildLteReading, buildSignalReading } from '@dev/data/sampleReadings';
+import { buildLteCell, buildNrCell } from '@dev/signals/cellSnapshots';
 import { setUpServices } from '@test/openServices';
 import { PROPERTY_OPTIONS, userText } from '@test/propertyOptions';
 
@@ -47,6 +48,19 @@ test('sections are in building and floor order, with Unassigned last', async () 
 test('the cover counts no service as the weakest reading', async () => {
   const records = [-120, null].map((rsrp) => buildRecord({}, buildLteReading(rsrp)));
   expect(await printDataset({ records })).toContain('<b>No service</b><span>Weakest</span>');
+});
+
+test('on 5G NSA, the cover of a survey report shows the judged anchor', async () => {
+  const target = buildTarget();
+  const survey = buildSurvey([target]);
+  const reading = buildSignalReading([
+    buildLteCell({ rsrp: -104 }),
+    buildNrCell({ connectionStatus: 'secondary', rsrp: -78 }),
+  ]);
+  const records = [buildRecord({ targetId: target.id, surveyId: survey.id }, reading)];
+  expect(await printDataset({ targets: [target], surveys: [survey], records })).toContain(
+    '<b>-104 dBm</b><span>Weakest</span>',
+  );
 });
 
 test('a comparison and its surveys follow the cover', async () => {
