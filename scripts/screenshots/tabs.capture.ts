@@ -79,8 +79,8 @@ test('record detail', async ({ page, camera }) => {
   await page.getByRole('button', { name: /^Roof/ }).first().click();
   await page.getByLabel(camera.t('records.image.preview')).first().waitFor();
   await camera.captureScreen('record-detail');
-  await camera.captureScrolled('record-detail--values', 1150);
-  await camera.captureScrolled('record-detail--image');
+  await camera.captureScrolled('record-detail--image', 1150);
+  await camera.captureScrolled('record-detail--values');
   await camera.tapLabel('common.note');
   await camera.captureScreen('record-detail--note');
 });

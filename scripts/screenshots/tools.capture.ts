@@ -58,7 +58,7 @@ for (const [kind, scenario] of CHART_STATES) {
 
 test('vibration', async ({ page, camera }) => {
   await camera.openTool('vibration', 'demo');
-  await page.waitForTimeout(2000);
+  await page.getByText('m/s² RMS').waitFor();
   await camera.captureScreen('vibration');
 });
 

@@ -19,7 +19,7 @@ const ARC = { radius: 97, thickness: 16 };
 const ZONE_RING = { radius: 113, thickness: 4 };
 const TICK_LABEL_SIZE = { width: 44, height: 16 };
 /** Labels are wider than high, so they stand on a slightly flattened circle. */
-const TICK_CIRCLE_FLATTENING = 0.96;
+const TICK_CIRCLE_FLATTENING = 0.95;
 /** The track extends past both ends by the round cap of the value arc. */
 const TRACK_PATH = buildSegmentPath({ ...ARC, startFraction: -0.02, endFraction: 1.02 });
 
@@ -55,7 +55,7 @@ export function Dial({
 }: DialProps) {
   const { formatNumber } = useLocalizer();
   const trackColor = useSurfaceColor('raised');
-  const tickRadius = zones.length > 0 ? 131 : 125;
+  const tickRadius = zones.length > 0 ? 134 : 125;
   const formattedValue = formatNumber(value, fractionDigits);
 
   return (

@@ -1,15 +1,16 @@
 import { useMemo } from 'react';
 import { FormField } from '@/components/ui/form/FormField';
 import { useLocalizer } from '@/contexts/useLocalizer';
-import { useBuildings, useTargets } from '@/contexts/useStoredData';
+import { useTargets } from '@/contexts/useStoredData';
 import { filterByBuilding } from '@/lib/targets/findTargets';
 import { groupByFloor } from '@/lib/targets/groupTargets';
+import { BuildingField } from './BuildingField';
 import type { TargetForm } from './useTargetForm';
 
 export function TargetFormFields({ form: { control, building } }: { form: TargetForm }) {
   const { t } = useLocalizer();
   const targets = useTargets();
-  const buildings = useBuildings();
+
   const floors = useMemo(
     () =>
       groupByFloor(filterByBuilding(targets, building))
@@ -20,14 +21,7 @@ export function TargetFormFields({ form: { control, building } }: { form: Target
 
   return (
     <>
-      <FormField
-        control={control}
-        name="building"
-        label={t('targets.fields.building')}
-        placeholder={t('targets.form.required')}
-        autoCapitalize="words"
-        suggestions={buildings}
-      />
+      <BuildingField control={control} name="building" />
       <FormField
         control={control}
         name="floor"

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import Check from 'lucide-react-native/icons/check';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { BuildingField } from '@/components/targets/BuildingField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/form/FormField';
@@ -10,7 +11,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useFeedback } from '@/contexts/useFeedback';
 import { useLocalizer } from '@/contexts/useLocalizer';
 import { useServices } from '@/contexts/useServices';
-import { useBuildings, useTargets } from '@/contexts/useStoredData';
+import { useTargets } from '@/contexts/useStoredData';
 import { ScrollBody } from '@/layouts/ScrollBody';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { useDiscardGuard } from '@/layouts/useDiscardGuard';
@@ -27,7 +28,7 @@ export function AddPointsScreen({ navigation, route }: ScreenProps<'addPoints'>)
   const services = useServices();
   const { tryAction } = useFeedback();
   const targets = useTargets();
-  const buildings = useBuildings();
+
   const schema = createPointsFormSchema(localizer);
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(schema),
@@ -69,14 +70,7 @@ export function AddPointsScreen({ navigation, route }: ScreenProps<'addPoints'>)
     >
       <ScrollBody>
         <Card>
-          <FormField
-            control={control}
-            name="building"
-            label={t('targets.fields.building')}
-            placeholder={t('targets.form.required')}
-            autoCapitalize="words"
-            suggestions={buildings}
-          />
+          <BuildingField control={control} name="building" />
           <View className="flex-row gap-3">
             {(['firstFloor', 'lastFloor'] as const).map((name) => (
               <View key={name} className="flex-1">

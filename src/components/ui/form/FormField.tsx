@@ -4,7 +4,7 @@ import { filterSuggestions } from '@/lib/format/suggestions';
 import { Chip, ChipScroller } from '../Chip';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+export interface FormFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
   /** Existing values. Those that match the text are offered below the field. */

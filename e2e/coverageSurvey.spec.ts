@@ -15,6 +15,7 @@ async function walkSurvey(page: Page, app: AppDriver) {
 
 test('two surveys of 60 points and their comparison PDF take at most 160 taps', async ({ page, app }) => {
   test.setTimeout(240_000);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.clock.install();
   await app.openScenario('default');
   await app.tapControl(/^Coverage survey/);
