@@ -43,8 +43,8 @@ export function buildSelectedFile(content: Uint8Array | string): SelectedFile {
   return { sizeBytes: bytes.length, readBytes: () => Promise.resolve(bytes), releaseFile: noop };
 }
 
-export async function importContent({ backup }: Services, content: Uint8Array | string) {
-  await backup.applyImport(await backup.planImport(buildSelectedFile(content)));
+export async function importContent({ imports }: Services, content: Uint8Array | string) {
+  await imports.applyImport(await imports.planImport(buildSelectedFile(content)));
 }
 
 function encodeText(text: string): Uint8Array {

@@ -4,6 +4,7 @@ import { createBackupService } from './backup.service';
 import { createDataService } from './data.service';
 import { createExportService } from './export.service';
 import { createImageService } from './image.service';
+import { createImportService } from './import.service';
 import { createJobRunner } from './jobRunner';
 import { createRecordService } from './record.service';
 import { createSettingsService } from './settings.service';
@@ -44,6 +45,7 @@ export function createServices(device: Device, imageRenderer: RecordImageRendere
       jobs,
     }),
     backup: createBackupService({ database, records, sharing, jobs }),
+    imports: createImportService({ database, records, jobs }),
     data: createDataService(database, settings, device),
   };
 }

@@ -60,7 +60,7 @@ test.each([
   const { exports, device } = setUpServices({ targets, records, surveys: [survey] });
   await exports.exportRecords('zip', { recordIds: records.slice(0, recordCount).map(({ id }) => id) });
 
-  const plan = await setUpServices().backup.planImport(buildSelectedFile(getLastSharedFile(device).bytes));
+  const plan = await setUpServices().imports.planImport(buildSelectedFile(getLastSharedFile(device).bytes));
   expect(plan.additions.surveys).toHaveLength(expectedSurveyCount);
 });
 

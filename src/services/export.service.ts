@@ -38,14 +38,18 @@ export function createExportService({ pdfPrinter, images, sharing, jobs, ...sour
   const { printReport } = createReportPrinter(images, pdfPrinter);
   const textEncoder = new TextEncoder();
 
+  /** The stored records that the points of a survey show. */
+  function listSurveyRecordIds(surveyId: string): string[] {
+    return listMeasurements(surveys.getResult(surveyId).points)
+      .map(({ recordId }) => recordId)
+      .filter((recordId) => records.getSummary(recordId) !== undefined);
+  }
+
   /** A survey holds the values of its points, so it is included only when all of its records are. */
   function buildDataset(report: Report): Dataset {
-    const recordIds = new Set(report.records.map(({ id }) => id));
-    const isWithheld = (recordId: string) =>
-      !recordIds.has(recordId) && records.getSummary(recordId) !== undefined;
-    const wholeSurveys = report.surveys.filter(
-      ({ id }) =>
-        !listMeasurements(surveys.getResult(id).points).some(({ recordId }) => isWithheld(recordId)),
+    const exportedIds = new Set(report.records.map(({ id }) => id));
+    const wholeSurveys = report.surveys.filter(({ id }) =>
+      listSurveyRecordIds(id).every((recordId) => exportedIds.has(recordId)),
     );
     const surveyTargets = compact(wholeSurveys.flatMap(({ targetIds }) => targetIds.map(targets.getTarget)));
     return {

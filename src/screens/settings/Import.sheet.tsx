@@ -5,7 +5,7 @@ import { Sheet } from '@/components/ui/sheet/Sheet';
 import { StatisticRow } from '@/components/ui/StatisticRow';
 import { Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/contexts/useLocalizer';
-import { countEntities, type ImportPlan } from '@/services/backup.service';
+import { countEntities, type ImportPlan } from '@/services/import.service';
 
 interface ImportSheetProps {
   plan: ImportPlan;

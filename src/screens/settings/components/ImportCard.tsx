@@ -9,14 +9,14 @@ import { useDevice } from '@/contexts/useDevice';
 import { useFeedback } from '@/contexts/useFeedback';
 import { useLocalizer } from '@/contexts/useLocalizer';
 import { useServices } from '@/contexts/useServices';
-import type { ImportPlan } from '@/services/backup.service';
+import type { ImportPlan } from '@/services/import.service';
 import { ImportSheet } from '../Import.sheet';
 import { TopicCard } from './TopicCard';
 
 export function ImportCard() {
   const { t } = useLocalizer();
   const { filePicker } = useDevice();
-  const { backup } = useServices();
+  const { imports } = useServices();
   const { showSuccess } = useFeedback();
   const job = useJob();
   const [plan, setPlan] = useState<ImportPlan | null>(null);
@@ -24,14 +24,14 @@ export function ImportCard() {
   function selectFile() {
     job.startJob(async (options) => {
       const file = await filePicker.selectFile();
-      if (file) setPlan(await backup.planImport(file, options).finally(file.releaseFile));
+      if (file) setPlan(await imports.planImport(file, options).finally(file.releaseFile));
     });
   }
 
   function applyPlan(confirmedPlan: ImportPlan) {
     setPlan(null);
     job.startJob(async (options) => {
-      await backup.applyImport(confirmedPlan, options);
+      await imports.applyImport(confirmedPlan, options);
       showSuccess(t('backup.import.done'));
     });
   }
