@@ -13,7 +13,7 @@ import { ScrollBody } from '@/layouts/ScrollBody';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { useDiscardGuard } from '@/layouts/useDiscardGuard';
 import type { ScreenProps } from '@/types/navigation.types';
-import type { TargetFields } from '@/types/target.types';
+import type { Target, TargetFields } from '@/types/target.types';
 
 export function TargetFormScreen({ navigation, route }: ScreenProps<'targetForm'>) {
   const { t } = useLocalizer();
@@ -28,17 +28,24 @@ export function TargetFormScreen({ navigation, route }: ScreenProps<'targetForm'
   // After "Save and add another", the untouched building and floor are not a further target.
   const isUntouchedRepeat = hasAddedTarget && !form.isDirty;
 
-  function storeAndLeave(fields: TargetFields) {
-    if (editedTarget) targets.updateTarget(editedTarget, fields);
-    const target = editedTarget ?? targets.addTarget(fields);
+  function updateTargetAndLeave(target: Target, fields: TargetFields) {
+    targets.updateTarget(target, fields);
     disableGuard();
-    if (editedTarget || hasAddedTarget) navigation.goBack();
+    navigation.goBack();
+  }
+
+  function addTargetAndLeave(fields: TargetFields) {
+    const target = targets.addTarget(fields);
+    disableGuard();
+    if (hasAddedTarget) navigation.goBack();
     else navigation.replace('targetDetail', { targetId: target.id });
   }
 
   const saveAndClose = form.handleSubmit((fields) => {
     if (isUntouchedRepeat) navigation.goBack();
-    else tryAction(() => storeAndLeave(fields), t('targets.form.saved'));
+    else if (editedTarget)
+      tryAction(() => updateTargetAndLeave(editedTarget, fields), t('targets.form.saved'));
+    else tryAction(() => addTargetAndLeave(fields), t('targets.form.saved'));
   });
 
   const saveAndAddAnother = form.handleSubmit((fields) => {
