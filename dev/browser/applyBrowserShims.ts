@@ -5,6 +5,7 @@ import { TextInput } from 'react-native';
 const PAGE_STYLES = `
   [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
   textarea { resize: none !important; field-sizing: content; }
+  input:focus, textarea:focus { outline: none; }
 `;
 
 const DRAG_THRESHOLD_PX = 20;

@@ -56,12 +56,7 @@ export function NumberRow({ title, icon, value, range, unit, inputWidth = 52, on
           max: appendUnit(formatPlainNumber(range.max), unit),
         })}
         value={
-          <View
-            className={clsx(
-              '-my-1 flex-row items-center rounded-2xl border bg-raised pr-3',
-              edit?.errorMessage ? 'border-very-poor' : 'border-raised',
-            )}
-          >
+          <View className="-my-1">
             <Input
               aria-label={title}
               value={edit?.text ?? formatPlainNumber(value)}
@@ -70,12 +65,15 @@ export function NumberRow({ title, icon, value, range, unit, inputWidth = 52, on
               inputMode="decimal"
               enterKeyHint="done"
               selectTextOnFocus
-              className="min-h-12 rounded-2xl px-1 text-right font-bold"
+              isInvalid={Boolean(edit?.errorMessage)}
+              className="min-h-12 px-1 text-right font-bold"
               style={{ width: inputWidth * fontScale }}
+              suffix={
+                <Text variant="caption" tone="muted" className="pr-3">
+                  {unit}
+                </Text>
+              }
             />
-            <Text variant="caption" tone="muted">
-              {unit}
-            </Text>
           </View>
         }
       />

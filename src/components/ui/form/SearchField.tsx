@@ -15,20 +15,24 @@ interface SearchFieldProps {
 export function SearchField({ label, query, onChange }: SearchFieldProps) {
   const { t } = useLocalizer();
   return (
-    <View className="flex-row items-center gap-1 rounded-2xl bg-raised pl-3.5">
-      <Icon icon={Search} tone="muted" />
-      <Input
-        role="searchbox"
-        aria-label={label}
-        placeholder={label}
-        value={query}
-        onChangeText={onChange}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        className="min-h-12 min-w-0 flex-1 rounded-2xl px-1.5"
-      />
-      {query !== '' && <IconButton icon={X} label={t('common.clearSearch')} onPress={() => onChange('')} />}
-    </View>
+    <Input
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      value={query}
+      onChangeText={onChange}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      className="min-h-12 flex-1 px-2.5"
+      prefix={
+        <View className="pl-3.5">
+          <Icon icon={Search} tone="muted" />
+        </View>
+      }
+      suffix={
+        query !== '' && <IconButton icon={X} label={t('common.clearSearch')} onPress={() => onChange('')} />
+      }
+    />
   );
 }

@@ -21,11 +21,8 @@ export function TextField({ label, isLabelHidden = false, errorMessage, ...input
       <Input
         aria-label={label}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-        className={clsx(
-          'rounded-2xl border bg-raised px-3.5 py-3',
-          inputProps.multiline ? 'max-h-40 min-h-18' : 'min-h-12',
-          errorMessage ? 'border-very-poor' : 'border-raised',
-        )}
+        isInvalid={Boolean(errorMessage)}
+        className={clsx('flex-1 px-3.5 py-3', inputProps.multiline ? 'max-h-40 min-h-18' : 'min-h-12')}
         {...inputProps}
       />
       <InputError message={errorMessage} />
