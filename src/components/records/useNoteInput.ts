@@ -1,22 +1,22 @@
-import { useState } from 'react';
-import type { TextFieldProps } from '@/components/ui/form/TextField';
+import { useForm, useWatch } from 'react-hook-form';
 import { useLocalizer } from '@/contexts/useLocalizer';
 import { createNoteInputSchema } from '@/lib/format/inputSchemas';
 
-/** The state of a note field. note is undefined while the text is too long, and null while it is blank. */
+/** The state of a note's FormField. note is undefined while the text is too long, and null while it is blank. */
 export function useNoteInput(initialNote: string | null) {
   const localizer = useLocalizer();
-  const [text, setText] = useState(initialNote ?? '');
+  const { control } = useForm({ defaultValues: { text: initialNote ?? '' } });
+  const text = useWatch({ control, name: 'text' });
   const { data: note, error } = createNoteInputSchema(localizer).safeParse(text);
 
-  const fieldProps: TextFieldProps = {
+  const fieldProps = {
+    control,
+    name: 'text',
     label: localizer.t('common.note'),
     placeholder: localizer.t('common.addNote'),
     isLabelHidden: true,
     multiline: true,
-    value: text,
-    onChangeText: setText,
     errorMessage: error?.issues[0]?.message,
-  };
+  } as const;
   return { note, isChanged: note !== initialNote, fieldProps };
 }

@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, useMemo, useState } from 'react';
 import { Divider } from '@/components/ui/Card';
 import { SearchField } from '@/components/ui/form/SearchField';
+import { useSearchQuery } from '@/components/ui/form/useSearchQuery';
 import { Footnote } from '@/components/ui/Notice';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Row } from '@/components/ui/Row';
@@ -27,7 +28,7 @@ export const TargetPickerSheet = memo(function TargetPickerSheet({
 }: TargetPickerSheetProps) {
   const { t } = useLocalizer();
   const targets = useRecentTargets();
-  const [query, setQuery] = useState('');
+  const { control, query } = useSearchQuery();
   const [isAdding, setIsAdding] = useState(false);
   // The undefined entry is Unassigned.
   const options = useMemo(
@@ -45,9 +46,7 @@ export const TargetPickerSheet = memo(function TargetPickerSheet({
     <ListSheet
       title={t('targets.picker.title')}
       onClose={onClose}
-      toolbar={
-        targets.length > 0 && <SearchField label={t('targets.search')} query={query} onChange={setQuery} />
-      }
+      toolbar={targets.length > 0 && <SearchField label={t('targets.search')} control={control} />}
       listHeader={
         <>
           <Row icon={Plus} title={t('targets.new')} onPress={() => setIsAdding(true)} />

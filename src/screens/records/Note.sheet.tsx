@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useNoteInput } from '@/components/records/useNoteInput';
 import { Button } from '@/components/ui/Button';
-import { TextField } from '@/components/ui/form/TextField';
+import { FormField } from '@/components/ui/form/FormField';
 import { Sheet } from '@/components/ui/sheet/Sheet';
 import { useInlineError } from '@/contexts/useInlineError';
 import { useLocalizer } from '@/contexts/useLocalizer';
@@ -28,7 +28,7 @@ export function NoteSheet({ summary, onClose }: { summary: RecordSummary; onClos
         <Button label={t('common.save')} icon={Check} isDisabled={note === undefined} onPress={saveNote} />
       }
     >
-      <TextField {...fieldProps} />
+      <FormField {...fieldProps} />
     </Sheet>
   );
 }

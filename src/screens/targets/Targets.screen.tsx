@@ -2,10 +2,11 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import Grid2x2Plus from 'lucide-react-native/icons/grid-2x2-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton, LinkButton } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/form/SearchField';
+import { useSearchQuery } from '@/components/ui/form/useSearchQuery';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useAppNavigation } from '@/contexts/useAppNavigation';
 import { useLocalizer } from '@/contexts/useLocalizer';
@@ -19,7 +20,7 @@ export function TargetsScreen() {
   const { t } = useLocalizer();
   const navigation = useAppNavigation();
   const targets = useTargets();
-  const [query, setQuery] = useState('');
+  const { control, query, clearQuery } = useSearchQuery();
   const deferredQuery = useDeferredValue(query);
   const matchingTargets = useMemo(() => searchTargets(targets, deferredQuery), [targets, deferredQuery]);
 
@@ -54,7 +55,7 @@ export function TargetsScreen() {
       }
     >
       <View className="px-4 pt-3 pb-1">
-        <SearchField label={t('targets.search')} query={query} onChange={setQuery} />
+        <SearchField label={t('targets.search')} control={control} />
       </View>
       {matchingTargets.length > 0 ? (
         <TargetList targets={matchingTargets} />
@@ -66,7 +67,7 @@ export function TargetsScreen() {
             title={t('targets.noMatch.title')}
             message={t('targets.noMatch.message')}
           >
-            <Button label={t('targets.noMatch.action')} variant="secondary" onPress={() => setQuery('')} />
+            <Button label={t('targets.noMatch.action')} variant="secondary" onPress={clearQuery} />
           </StateMessage>
         </ScrollBody>
       )}

@@ -7,23 +7,7 @@ import { SheetContext } from '../sheet/SheetContext';
 import { Text } from '../Text';
 import { useContentColor } from '../theme';
 
-const StyledBottomSheetTextInput = withUniwind(BottomSheetTextInput);
-
-/**
- * Props reach a sheet's portal one commit late. Without its own copy of the text, the native field would revert
- * each keystroke for that commit, which moves the caret and ends IME composition.
- */
-function SheetTextInput({ value, onChangeText, ...props }: TextInputProps) {
-  const [state, setState] = useState({ text: value, lastValue: value });
-  if (value !== state.lastValue) setState({ text: value, lastValue: value });
-
-  function handleChangeText(text: string) {
-    setState({ text, lastValue: value });
-    onChangeText?.(text);
-  }
-
-  return <StyledBottomSheetTextInput {...props} value={state.text} onChangeText={handleChangeText} />;
-}
+const SheetTextInput = withUniwind(BottomSheetTextInput);
 
 interface InputProps extends TextInputProps {
   isInvalid?: boolean;

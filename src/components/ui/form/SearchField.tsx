@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { useLocalizer } from '@/contexts/useLocalizer';
 import { IconButton } from '../Button';
@@ -8,12 +9,13 @@ import { Input } from './Input';
 
 interface SearchFieldProps {
   label: string;
-  query: string;
-  onChange: (query: string) => void;
+  /** From useSearchQuery. */
+  control: Control<{ query: string }>;
 }
 
-export function SearchField({ label, query, onChange }: SearchFieldProps) {
+export function SearchField({ label, control }: SearchFieldProps) {
   const { t } = useLocalizer();
+  const { value: query, onChange } = useController({ control, name: 'query' }).field;
   return (
     <Input
       role="searchbox"

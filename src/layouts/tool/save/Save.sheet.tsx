@@ -8,7 +8,7 @@ import { useNoteInput } from '@/components/records/useNoteInput';
 import { TargetSelector } from '@/components/targets/TargetSelector';
 import { Button } from '@/components/ui/Button';
 import { DividedList } from '@/components/ui/Card';
-import { TextField } from '@/components/ui/form/TextField';
+import { FormField } from '@/components/ui/form/FormField';
 import { Sheet } from '@/components/ui/sheet/Sheet';
 import { useFeedback } from '@/contexts/useFeedback';
 import { useInlineError } from '@/contexts/useInlineError';
@@ -90,7 +90,7 @@ export const SaveSheet = memo(function SaveSheet({
       <View className="rounded-2xl bg-raised px-3.5">
         <TargetSelector targetId={targetId} onSelect={onChangeTarget} />
       </View>
-      <TextField {...fieldProps} />
+      <FormField {...fieldProps} />
       <DividedList>
         {reading.kind === 'signal' && (
           <SignalImageSwitches
